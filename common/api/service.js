@@ -1,0 +1,3 @@
+export const serviceApi = (http) => ({
+  facts: () => http.get("/service")
+});
