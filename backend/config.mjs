@@ -1,0 +1,64 @@
+import path from "node:path";
+import * as z from "zod";
+
+const secret = z.string().min(16, "must have at least 16 characters");
+const phone = z
+  .string()
+  .overwrite((text) => text.replace(/[\s()-]/g, ""))
+  .regex(/^\+?\d{3,15}$/, "must be a phone number");
+const address = (protocol) => z.url({ protocol, error: "is not an address of the right kind" });
+const count = z.coerce.number().int().positive();
+const list = z.string().transform((text) => text.split(",").map((item) => item.trim()));
+
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat("en", { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const settings = {
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
+  DATABASE_POOL: count.default(10),
+  PUBLIC_URL: address(/^https?$/).transform((url) => url.replace(/\/+$/, "")),
+  APP_SECRET: secret,
+  DATA_KEY: z.string().regex(/^[\da-f]{64}$/i, "must be 64 hex digits"),
+  COMPANION_KEY: secret,
+
+  SMTP_URL: address(/^smtps?$/),
+  MAIL_FROM: z.string().optional(),
+  SMS_URL: address(/^https?$/),
+  SMS_DLT_FILE: z.string().optional(),
+  SUPPORT_PHONE: phone,
+  ON_CALL_PHONE: phone.optional(),
+
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  TRUSTED_PROXIES: list.default([]),
+  CORS_ORIGINS: list.default([]),
+  REQUESTS_PER_MINUTE: count.default(600),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+
+  MAP_DIR: z.string().default(path.join(import.meta.dirname, "../var/map")),
+  SERVICE_TIME_ZONE: z.string().refine(isTimeZone, "is not a time zone").default("Asia/Kolkata")
+};
+
+const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+/**
+ * Reads settings (`MAP_DIR` becomes `mapDir`) and names every one that is missing or wrong.
+ * A command that needs only some gives their names.
+ */
+export function readConfig(env, names = Object.keys(settings)) {
+  const config = {};
+  const problems = [];
+  for (const name of names) {
+    const given = env[name]?.trim() || undefined;
+    const { data, error } = settings[name].safeParse(given);
+    if (error) problems.push(`${name} ${given ? error.issues[0].message : "is missing"}`);
+    config[camelCase(name)] = data;
+  }
+  if (problems.length) throw new Error(`Check these settings: ${problems.join("; ")}.`);
+  return config;
+}

@@ -1,0 +1,29 @@
+import path from "node:path";
+import { Logger, runMigrations } from "graphile-worker";
+import { runner } from "node-pg-migrate";
+import pg from "pg";
+
+export const migrationsFolder = path.join(import.meta.dirname, "migrations");
+
+const quiet = () => {};
+
+export async function migrate(databaseUrl) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    // Processes that start together take turns. Closing the connection lets go.
+    await client.query("select pg_advisory_lock(hashtextextended('migrations', 0))");
+    await runMigrations({ connectionString: databaseUrl, logger: new Logger(() => quiet) });
+    await runner({
+      dbClient: client,
+      dir: migrationsFolder,
+      direction: "up",
+      migrationsTable: "migrations",
+      singleTransaction: true,
+      noLock: true,
+      log: quiet
+    });
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,50 @@
+import { lockName } from "../../db/sql.mjs";
+import { dropSockets } from "../../realtime.mjs";
+import { found, Refusal } from "../../refusal.mjs";
+import { sendCode, trySendCode, withCode } from "./codes.mjs";
+import { deleteUser, findUserByAddress, lockUser, moveSessions, updateUser } from "./queries.mjs";
+
+const challengeFor = (userId, address) => ({ template: "accounts:confirm", address, holder: userId });
+
+export function updateProfile(services, userId, { name, email, language, referredByCode }, caller) {
+  return services.db.transaction(async (tx) => {
+    const user = found(await lockUser(tx, userId));
+    if (referredByCode) await services.events.emit(tx, "account.referred", { user, code: referredByCode });
+
+    const pendingEmail = email === user.email ? null : email;
+    // The profile is saved even when no code can go out now. The rider can ask for one later.
+    if (pendingEmail && pendingEmail !== user.pendingEmail) {
+      await trySendCode(services, tx, challengeFor(userId, { email }), caller);
+    }
+    return updateUser(tx, userId, { name: name ?? user.name, language, pendingEmail });
+  });
+}
+
+export const sendAddressCode = (services, userId, address, caller) =>
+  sendCode(services, challengeFor(userId, address), caller);
+
+/** A rider who began again by email has now proved the phone of their earlier account. */
+async function joinAccounts({ events }, tx, newcomer, owner) {
+  const inUse = await events.emit(tx, "account.inUse", { userId: newcomer.id });
+  if (inUse.some(Boolean)) throw new Refusal(409, "accounts:addressTaken");
+  await moveSessions(tx, newcomer.id, owner.id);
+  await deleteUser(tx, newcomer.id);
+  await dropSockets(tx, newcomer.id);
+  return updateUser(tx, owner.id, {
+    email: newcomer.email,
+    pendingEmail: null,
+    name: owner.name ?? newcomer.name
+  });
+}
+
+export const confirmAddress = (services, userId, address, code) =>
+  withCode(services, challengeFor(userId, address), code, async (tx) => {
+    const user = found(await lockUser(tx, userId));
+    await lockName(tx, address.phone ?? address.email);
+    const owner = await findUserByAddress(tx, address);
+    if (!owner || owner.id === userId) {
+      return updateUser(tx, userId, address.phone ? address : { ...address, pendingEmail: null });
+    }
+    if (address.phone && !user.phone) return joinAccounts(services, tx, user, owner);
+    throw new Refusal(409, "accounts:addressTaken");
+  });

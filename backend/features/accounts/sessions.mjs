@@ -1,0 +1,30 @@
+import { after, DAY } from "@payana/common/durations.js";
+import { dropSockets } from "../../realtime.mjs";
+import { hashToken, randomToken } from "../../secrets.mjs";
+import { deleteSessions, extendSession, findLiveSession, insertSession } from "./queries.mjs";
+
+const IDLE_LIFETIME = 90 * DAY;
+
+export async function openSession({ clock }, tx, userId) {
+  const token = randomToken();
+  await insertSession(tx, {
+    tokenHash: hashToken(token),
+    userId,
+    expiresAt: after(clock.now(), IDLE_LIFETIME)
+  });
+  return token;
+}
+
+export async function findSession({ clock, db }, token) {
+  const session = await findLiveSession(db, hashToken(token), clock.now());
+  const renewed = after(clock.now(), IDLE_LIFETIME);
+  // Use keeps a session alive, so that none ends in the middle of a ride.
+  if (session && renewed - session.expiresAt > DAY) await extendSession(db, session.tokenHash, renewed);
+  return session;
+}
+
+/** Ends one of a rider's sessions or, with no `tokenHash`, all of them. */
+export async function endSessions(tx, userId, tokenHash) {
+  await deleteSessions(tx, userId, tokenHash);
+  await dropSockets(tx, userId);
+}

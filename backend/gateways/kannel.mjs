@@ -1,0 +1,28 @@
+import { readFileSync } from "node:fs";
+
+const TIMEOUT_MS = 10_000;
+const ACCEPTED = 202;
+const GSM_ALPHABET = /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
+
+export function createKannelGateway({ smsUrl, smsDltFile }) {
+  const dlt = smsDltFile && JSON.parse(readFileSync(smsDltFile, "utf8"));
+
+  return {
+    async send({ to, text, template, language }) {
+      const templateId = dlt?.templates[template]?.[language];
+      const query = {
+        to,
+        text,
+        charset: "UTF-8",
+        ...(!GSM_ALPHABET.test(text) && { coding: "2" }),
+        ...(templateId && { "meta-data": `?smpp?pe_id=${dlt.entityId}&template_id=${templateId}` })
+      };
+      const url = new URL(smsUrl);
+      for (const [name, value] of Object.entries(query)) url.searchParams.set(name, value);
+
+      const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS), redirect: "error" });
+      await response.body?.cancel();
+      if (response.status !== ACCEPTED) throw new Error(`The SMS gateway answered ${response.status}`);
+    }
+  };
+}
