@@ -1,0 +1,20 @@
+export const placeCategories = [
+  "town",
+  "locality",
+  "road",
+  "airport",
+  "train",
+  "metro",
+  "bus",
+  "hospital",
+  "education",
+  "shopping",
+  "food",
+  "hotel",
+  "worship",
+  "park",
+  "office",
+  "home",
+  "landmark",
+  "other"
+];
