@@ -31,6 +31,7 @@ export const limits = {
   slowCallSeconds: 15,
 
   trustedContacts: 5,
+  savedPlaces: 20,
   passengers: 9,
   rooms: 5,
   nights: 30,
