@@ -5,6 +5,7 @@ import { createRequire } from "node:module";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
+import { graphSpeeds } from "./graphSpeeds.mjs";
 import { checkPlatform, valhallaConfig } from "./valhalla.mjs";
 
 const STAGES = [
@@ -26,14 +27,22 @@ async function findBuilder() {
   return path.join(stdout.trim(), "valhalla_build_tiles");
 }
 
+async function writeSettings(graphDir) {
+  const speedsFile = path.join(graphDir, "speeds.json");
+  const configFile = path.join(graphDir, "build.json");
+  const config = valhallaConfig(graphDir);
+  config.mjolnir.default_speeds_config = speedsFile;
+  config.logging = { type: "std_err", color: false };
+  await mkdir(graphDir, { recursive: true });
+  await writeFile(speedsFile, JSON.stringify(graphSpeeds));
+  await writeFile(configFile, JSON.stringify(config));
+  return configFile;
+}
+
 /** Builds Valhalla's graph in `graphDir`. `onProgress` gets a few words as each stage begins. */
 export async function buildGraph({ pbfFile, graphDir, onProgress }) {
   checkPlatform();
-  await mkdir(graphDir, { recursive: true });
-  const configFile = path.resolve(graphDir, "build.json");
-  const config = { ...valhallaConfig(path.resolve(graphDir)), logging: { type: "std_err", color: false } };
-  await writeFile(configFile, JSON.stringify(config));
-
+  const configFile = await writeSettings(path.resolve(graphDir));
   const builder = spawn(await findBuilder(), ["-c", configFile, path.resolve(pbfFile)], {
     stdio: ["ignore", "ignore", "pipe"]
   });
