@@ -1,0 +1,30 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { Refusal } from "../../refusal.mjs";
+import { newestMaps } from "./queries.mjs";
+
+/** Where the parts of one version of the map lie. */
+export const mapFiles = (dir) => ({
+  graphDir: path.join(dir, "graph"),
+  tilesDir: path.join(dir, "tiles"),
+  placesFile: path.join(dir, "places.bin")
+});
+
+export const tileFile = (tilesDir, { z, x, y }) => path.join(tilesDir, `${z}-${x}-${y}.mvt.gz`);
+
+/**
+ * The map in service: `{id, name, centre, bounds, graphDir, tilesDir, placesFile}`. It is null before
+ * the first import, and when MAP_DIR lacks the files that the database names. Each call is one indexed read.
+ */
+export async function activeMap({ db, config }) {
+  const [map] = await newestMaps(db, 1);
+  if (!map) return null;
+  const files = mapFiles(path.resolve(config.mapDir, map.folder));
+  return existsSync(files.graphDir) ? { ...map, ...files } : null;
+}
+
+export async function requireMap(services) {
+  const map = await activeMap(services);
+  if (!map) throw new Refusal(503, "maps:noMap");
+  return map;
+}

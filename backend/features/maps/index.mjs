@@ -1,0 +1,12 @@
+import { activeMap } from "./activeMap.mjs";
+import { mapRoutes } from "./routes.mjs";
+
+export async function createFeature(services) {
+  if (!(await activeMap(services))) {
+    services.log.warn(
+      "MAP_DIR holds no map for this database, so places, tiles and fares are off. " +
+        "Run: npm run map:import -- FILE.osm.pbf"
+    );
+  }
+  return { routes: (api) => mapRoutes(api, services) };
+}

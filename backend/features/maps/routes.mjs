@@ -1,0 +1,53 @@
+import { readFile } from "node:fs/promises";
+import { promisify } from "node:util";
+import { gunzip, gzipSync } from "node:zlib";
+import { MAX_TILE_ZOOM } from "@payana/common/mapStyle.js";
+import * as z from "zod";
+import { route } from "../../http/route.mjs";
+import { latitude, longitude, point } from "../../http/schemas.mjs";
+import { requireMap, tileFile } from "./activeMap.mjs";
+
+const EMPTY_TILE = gzipSync("");
+const inflate = promisify(gunzip);
+
+const area = z.object({
+  name: z.string().nullable(),
+  centre: point,
+  bounds: z.object({ south: latitude, west: longitude, north: latitude, east: longitude })
+});
+
+const upTo = (most) => z.coerce.number().int().min(0).max(most);
+const tileAddress = z.object({
+  z: upTo(MAX_TILE_ZOOM),
+  x: upTo(2 ** MAX_TILE_ZOOM),
+  y: upTo(2 ** MAX_TILE_ZOOM)
+});
+
+// Only tiles with something on them are stored.
+const readTile = (map, address) =>
+  readFile(tileFile(map.tilesDir, address)).catch((error) => {
+    if (error.code === "ENOENT") return EMPTY_TILE;
+    throw error;
+  });
+
+export function mapRoutes(api, services) {
+  api.get("/map", route("public", "The service's city and the map's extent", { gives: area }), () =>
+    requireMap(services)
+  );
+
+  api.get(
+    "/tiles/:z/:x/:y.mvt",
+    route("public", "A vector tile of the base map, © OpenStreetMap contributors", {
+      params: tileAddress,
+      gives: z.file()
+    }),
+    async (request, reply) => {
+      const tile = await readTile(await requireMap(services), request.params);
+      reply.type("application/vnd.mapbox-vector-tile");
+      reply.header("cache-control", "public, max-age=3600").header("vary", "accept-encoding, origin");
+      if (!request.headers["accept-encoding"]?.includes("gzip")) return inflate(tile);
+      reply.header("content-encoding", "gzip");
+      return tile;
+    }
+  );
+}
