@@ -1,4 +1,5 @@
 import path from "node:path";
+import { travelModes } from "@payana/common/travel.js";
 import * as z from "zod";
 
 const secret = z.string().min(16, "must have at least 16 characters");
@@ -9,6 +10,28 @@ const phone = z
 const address = (protocol) => z.url({ protocol, error: "is not an address of the right kind" });
 const count = z.coerce.number().int().positive();
 const list = z.string().transform((text) => text.split(",").map((item) => item.trim()));
+
+function fromJson(text, context) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue("is not JSON");
+    return z.NEVER;
+  }
+}
+
+const travelPartners = z
+  .array(
+    z.object({
+      id: z.string("needs an id for each partner").min(1, "needs an id for each partner"),
+      name: z.string("needs a name for each partner"),
+      url: address(/^https?$/),
+      key: z.string("needs a key for each partner"),
+      modes: z.array(z.enum(travelModes, "names an unknown mode"), "needs each partner's modes")
+    }),
+    "must be a list"
+  )
+  .refine((partners) => new Set(partners.map(({ id }) => id)).size === partners.length, "repeats an id");
 
 function isTimeZone(timeZone) {
   try {
@@ -32,6 +55,9 @@ const settings = {
   SMS_DLT_FILE: z.string().optional(),
   SUPPORT_PHONE: phone,
   ON_CALL_PHONE: phone.optional(),
+
+  TRAVEL_PARTNERS: z.string().transform(fromJson).pipe(travelPartners).default([]),
+  TRAVEL_DEADLINE_MS: count.default(6000),
 
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),

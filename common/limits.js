@@ -34,6 +34,8 @@ export const limits = {
   savedPlaces: 20,
   passengers: 9,
   rooms: 5,
+  guestsPerRoom: 4,
   nights: 30,
+  travelDaysAhead: 365,
   minimumWithdrawal: 500_00
 };
