@@ -1,0 +1,80 @@
+import { bankAccountStatuses, withdrawalStatuses } from "@payana/common/referrals.js";
+import * as z from "zod";
+import { cursorInput } from "../../http/paging.mjs";
+import { moment } from "../../http/schemas.mjs";
+
+const SHOWN_DIGITS = 4;
+
+export const pageQuery = z.object({ cursor: cursorInput });
+const page = (shape) => z.object({ ...shape, next: z.string().nullable() });
+
+const bankAccount = z.object({
+  holderName: z.string(),
+  lastDigits: z.string(),
+  bankCode: z.string(),
+  verified: z.boolean(),
+  status: z.enum(bankAccountStatuses),
+  reason: z.string().nullable().describe("Why staff could not verify it"),
+  createdAt: moment
+});
+
+export const bankAccountAnswer = z.object({ bankAccount: bankAccount.nullable() });
+
+export const uncheckedAccountsPage = page({
+  bankAccounts: z.array(
+    bankAccount.extend({
+      id: z.string(),
+      rider: z.object({ name: z.string().nullable(), phone: z.string() })
+    })
+  )
+});
+
+export const withdrawalSchema = z.object({
+  id: z.string(),
+  reference: z.string(),
+  amount: z.int(),
+  status: z.enum(withdrawalStatuses),
+  at: moment,
+  settledAt: moment.nullable(),
+  holderName: z.string().nullable(),
+  lastDigits: z.string().nullable(),
+  bankCode: z.string().nullable(),
+  bankReference: z.string().nullable(),
+  reason: z.string().nullable()
+});
+
+export const withdrawalsPage = page({ withdrawals: z.array(withdrawalSchema) });
+
+const figures = z.object({ count: z.int(), total: z.int() });
+
+export const batchSchema = figures.extend({
+  id: z.string(),
+  number: z.int(),
+  unsettled: z.int(),
+  createdAt: moment
+});
+
+export const batchesPage = page({ waiting: figures, batches: z.array(batchSchema) });
+
+export function maskedDetails({ secrets }, sealed) {
+  if (!sealed) return { holderName: null, lastDigits: null, bankCode: null };
+  const { accountNumber, ...details } = secrets.unseal(sealed);
+  return { ...details, lastDigits: accountNumber.slice(-SHOWN_DIGITS) };
+}
+
+export const bankAccountView = (services, account) =>
+  account && {
+    ...account,
+    ...maskedDetails(services, account.details),
+    verified: account.status === "verified"
+  };
+
+export const withdrawalView = (services, withdrawal) => ({
+  ...withdrawal,
+  ...maskedDetails(services, withdrawal.payee)
+});
+
+export const withdrawalsView = (services, { items, next }) => ({
+  withdrawals: items.map((withdrawal) => withdrawalView(services, withdrawal)),
+  next
+});

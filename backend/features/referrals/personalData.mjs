@@ -1,0 +1,30 @@
+import { lapse } from "./ledger.mjs";
+import { findWallet, listEntries, lockWallet } from "./ledgerQueries.mjs";
+import { deleteUnqualified, findReferralOf, listReferrals, updateReferral } from "./queries.mjs";
+import { spendPhone } from "./royalty.mjs";
+import { referralView } from "./schemas.mjs";
+
+export const personalDataListeners = (services) => ({
+  "account.inUse": (tx, { userId }) => findWallet(tx, userId).then(Boolean),
+
+  async "account.exporting"(tx, { userId }) {
+    const wallet = await findWallet(tx, userId);
+    return {
+      referrals: (await listReferrals(tx, wallet?.id)).map(referralView),
+      royaltyLedger: await listEntries(tx, wallet?.id)
+    };
+  },
+
+  async "account.erasing"(tx, { userId }) {
+    const wallet = await findWallet(tx, userId);
+    if (wallet) await lapse(services, tx, await lockWallet(tx, wallet.id));
+    await deleteUnqualified(tx, { userId, walletId: wallet?.id });
+
+    const earned = await findReferralOf(tx, userId);
+    if (!earned) return;
+    // The rider may have moved to another phone since that first ride.
+    await spendPhone(services, tx, userId);
+    // Whoever knows the referrer could otherwise tell whose ride it was.
+    await updateReferral(tx, earned.id, { rideId: null });
+  }
+});

@@ -1,0 +1,30 @@
+import * as z from "zod";
+import { cursorInput, toPage } from "../../http/paging.mjs";
+import { route } from "../../http/route.mjs";
+import { findUser } from "../accounts/queries.mjs";
+import { balanceOf } from "./ledger.mjs";
+import { findWallet } from "./ledgerQueries.mjs";
+import { pageReferrals } from "./queries.mjs";
+import { referralsSchema, referralView } from "./schemas.mjs";
+
+export function addReferralRoutes(api, { config, db }) {
+  api.get(
+    "/referrals",
+    route("rider", "The rider's code, royalty balance and referrals", {
+      querystring: z.object({ cursor: cursorInput }),
+      gives: referralsSchema
+    }),
+    async ({ actor, query }) => {
+      const { referralCode } = await findUser(db, actor.id);
+      const wallet = await findWallet(db, actor.id);
+      const { items, next } = toPage(await pageReferrals(db, wallet?.id, query.cursor), "createdAt");
+      return {
+        code: referralCode,
+        link: `${config.publicUrl}/r/${referralCode}`,
+        balance: await balanceOf(db, wallet),
+        referrals: items.map(referralView),
+        next
+      };
+    }
+  );
+}
