@@ -1,0 +1,10 @@
+import { listSavedPlaces } from "./queries.mjs";
+import { addSavedPlaceRoutes } from "./routes.mjs";
+
+export const createFeature = (services) => ({
+  routes: (api) => addSavedPlaceRoutes(api, services),
+  listeners: {
+    "account.inUse": async (tx, { userId }) => (await listSavedPlaces(tx, userId)).length > 0,
+    "account.exporting": async (tx, { userId }) => ({ savedPlaces: await listSavedPlaces(tx, userId) })
+  }
+});
