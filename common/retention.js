@@ -1,3 +1,5 @@
+import { after, DAY } from "./durations.js";
+
 /** How long Payana keeps things. The server expires by these figures, and the privacy pages quote them. */
 export const retention = {
   codeDays: 1,
@@ -10,3 +12,6 @@ export const retention = {
   /** The promise to riders, which leaves two days for an erasure that has to be tried again. */
   erasureDays: 30
 };
+
+export const erasureTime = (deletionRequestedAt) =>
+  after(deletionRequestedAt, retention.keepAccountDays * DAY);

@@ -13,11 +13,15 @@ export function createJobs({ config, clock, db, log }) {
   const options = { pgPool, taskList, logger, noHandleSignals: true };
   let runner;
 
-  /** Adds a job in the transaction that causes it, to run now or `at` a time. Low priorities go first. */
+  /**
+   * Adds a job in the transaction that causes it, to run now or `at` a time. Low priorities go first.
+   * A `userId` in its data flags it, so that erasing that rider finds it.
+   */
   function add(tx, name, data, { at = clock.now(), priority = 0 } = {}) {
     return tx.row(sql`
       select id from graphile_worker.add_job(
         ${name}, ${JSON.stringify({ data, at })}::json, priority => ${priority}::int,
+        flags => ${data?.userId ? [data.userId] : null}::text[],
         run_at => now() + ${at - clock.now()}::float8 * interval '1 millisecond')`);
   }
 

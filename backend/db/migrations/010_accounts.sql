@@ -12,6 +12,7 @@ create table users (
   deletion_requested_at timestamptz
 );
 create index on users (referred_by) where referred_by is not null;
+create index on users (deletion_requested_at) where deletion_requested_at is not null;
 
 create table sessions (
   token_hash text primary key,
@@ -19,6 +20,7 @@ create table sessions (
   expires_at timestamptz not null
 );
 create index on sessions (user_id);
+create index on sessions (expires_at);
 
 create table codes (
   id bigint generated always as identity primary key,
@@ -30,6 +32,7 @@ create table codes (
 );
 create index on codes (address_hash, created_at);
 create index on codes (ip_hash, created_at);
+create index on codes (created_at);
 
 create table idempotency_keys (
   actor_id uuid not null,
@@ -39,3 +42,4 @@ create table idempotency_keys (
   created_at timestamptz not null,
   primary key (actor_id, key_hash)
 );
+create index on idempotency_keys (created_at);

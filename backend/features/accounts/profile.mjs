@@ -1,8 +1,8 @@
 import { lockName } from "../../db/sql.mjs";
-import { dropSockets } from "../../realtime.mjs";
 import { found, Refusal } from "../../refusal.mjs";
 import { sendCode, trySendCode, withCode } from "./codes.mjs";
-import { deleteUser, findUserByAddress, lockUser, moveSessions, updateUser } from "./queries.mjs";
+import { eraseUser } from "./erase.mjs";
+import { findUserByAddress, lockUser, moveSessions, updateUser } from "./queries.mjs";
 
 const challengeFor = (userId, address) => ({ template: "accounts:confirm", address, holder: userId });
 
@@ -24,12 +24,11 @@ export const sendAddressCode = (services, userId, address, caller) =>
   sendCode(services, challengeFor(userId, address), caller);
 
 /** A rider who began again by email has now proved the phone of their earlier account. */
-async function joinAccounts({ events }, tx, newcomer, owner) {
-  const inUse = await events.emit(tx, "account.inUse", { userId: newcomer.id });
+async function joinAccounts(services, tx, newcomer, owner) {
+  const inUse = await services.events.emit(tx, "account.inUse", { userId: newcomer.id });
   if (inUse.some(Boolean)) throw new Refusal(409, "accounts:addressTaken");
   await moveSessions(tx, newcomer.id, owner.id);
-  await deleteUser(tx, newcomer.id);
-  await dropSockets(tx, newcomer.id);
+  await eraseUser(services, tx, newcomer.id);
   return updateUser(tx, owner.id, {
     email: newcomer.email,
     pendingEmail: null,

@@ -15,13 +15,17 @@ export const insertUser = (db, user) =>
 export const updateUser = (db, id, changes) =>
   db.row(sql`update users set ${assignments(changes)} where id = ${id} returning *`);
 
+export const forgetReferrer = (db, id) =>
+  db.row(sql`update users set referred_by = null where referred_by = ${id}`);
+
 export const deleteUser = (db, id) => db.row(sql`delete from users where id = ${id}`);
 
 export const insertSession = (db, session) => db.row(sql`insert into sessions ${columnsAndValues(session)}`);
 
 export const findLiveSession = (db, tokenHash, now) =>
   db.row(sql`
-    select user_id as id, token_hash, expires_at from sessions
+    select users.id, token_hash, expires_at, deletion_requested_at
+    from sessions join users on users.id = user_id
     where token_hash = ${tokenHash} and expires_at > ${now}`);
 
 export const extendSession = (db, tokenHash, expiresAt) =>

@@ -1,9 +1,10 @@
 import { after, DAY } from "@payana/common/durations.js";
+import { retention } from "@payana/common/retention.js";
 import { dropSockets } from "../../realtime.mjs";
 import { hashToken, randomToken } from "../../secrets.mjs";
 import { deleteSessions, extendSession, findLiveSession, insertSession } from "./queries.mjs";
 
-const IDLE_LIFETIME = 90 * DAY;
+const IDLE_LIFETIME = retention.idleSessionDays * DAY;
 
 export async function openSession({ clock }, tx, userId) {
   const token = randomToken();
