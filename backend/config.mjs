@@ -67,6 +67,7 @@ const settings = {
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 
   MAP_DIR: z.string().default(path.join(import.meta.dirname, "../var/map")),
+  WEBSITE_DIR: z.string().default(path.join(import.meta.dirname, "../web/dist")),
   SERVICE_TIME_ZONE: z.string().refine(isTimeZone, "is not a time zone").default("Asia/Kolkata")
 };
 
