@@ -13,7 +13,7 @@
 
 /* The credit stays in view above a sheet. */
 .trip-map .leaflet-bottom {
-  bottom: var(--map-covered);
+  bottom: calc(var(--map-covered) + var(--map-overlap, 0px));
 }
 
 .trip-map .leaflet-container .leaflet-control-attribution {
