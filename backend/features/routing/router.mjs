@@ -1,28 +1,57 @@
+import { MINUTE } from "@payana/common/durations.js";
+import { formatPoint } from "@payana/common/geo.js";
+import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import { createGate } from "../../http/capacity.mjs";
 import { Refusal } from "../../refusal.mjs";
 import { activeMap } from "../maps/activeMap.mjs";
+import { readSlowdowns } from "../traffic/queries.mjs";
+import { hourOfWeek } from "../traffic/slowdowns.mjs";
+import { travelSeconds } from "../traffic/travelTime.mjs";
 import { findRoad } from "./findRoad.mjs";
 import { checkPlatform } from "./valhalla.mjs";
 
 // Valhalla works on libuv's four threads. One stays free for files, DNS and compression.
 const AT_ONCE = 3;
-const MOST_WAITING = 60;
-const SECONDS_PER_METRE = 0.15;
+const MOST_WAITING = 100;
+const REMEMBERED_POLYLINE_CHARACTERS = 2_000_000;
 
-export function openRouter({ config, db }) {
+/**
+ * `route(points, {at, live})` gives `{metres, seconds, polyline}` for a departure `at` a time. A `live`
+ * call, for a trip under way or its bill, is never shed and waits behind no queued estimate.
+ */
+export function openRouter({ config, clock, db, zone }) {
   checkPlatform();
   const threads = pLimit(AT_ONCE);
   const gate = createGate({ atOnce: AT_ONCE, mostWaiting: MOST_WAITING });
+  const slowdownsByMinute = new LRUCache({
+    max: 1,
+    ignoreFetchAbort: true,
+    fetchMethod: () => readSlowdowns(db)
+  });
+  // A rider who changes the time or tries a promo asks for the same road again.
+  const roads = new LRUCache({
+    maxSize: REMEMBERED_POLYLINE_CHARACTERS,
+    sizeCalculation: (road) => road.polyline.length + 100
+  });
 
-  async function route(points, { live = false } = {}) {
+  async function roadThrough(points, live) {
     const map = await activeMap({ db, config });
+    if (!map) return null;
+    const key = `${map.id} ${points.map(formatPoint)}`;
     const search = () => threads(() => findRoad(map.graphDir, points));
-    const road = map && (await (live ? search() : gate(search)));
-    if (!road) throw new Refusal(422, "routing:areaNotServed");
-    const { metres, polyline } = road;
-    return { metres, seconds: Math.round(metres * SECONDS_PER_METRE), polyline };
+    const road = roads.get(key) ?? (await (live ? search() : gate(search)));
+    if (road) roads.set(key, road);
+    return road;
   }
 
-  return { route, close() {} };
+  async function route(points, { at, live = false } = {}) {
+    const road = await roadThrough(points, live);
+    if (!road) throw new Refusal(422, "routing:areaNotServed");
+    const slowdowns = await slowdownsByMinute.fetch(Math.floor(clock.now() / MINUTE));
+    const hour = hourOfWeek(at ?? clock.now(), zone.utcOffsetMinutes());
+    return { metres: road.metres, seconds: travelSeconds(road, hour, slowdowns), polyline: road.polyline };
+  }
+
+  return { route, close: () => roads.clear() };
 }

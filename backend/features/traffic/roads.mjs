@@ -3,16 +3,16 @@
  * tells nothing else about the pieces of a route, so no two may be equal: a speed names its road.
  */
 export const FREE_SPEEDS = {
-  city: { motorway: 60, trunk: 42, primary: 36, secondary: 32, tertiary: 28, street: 20, lane: 11 },
-  suburb: { motorway: 70, trunk: 46, primary: 39, secondary: 34, tertiary: 30, street: 22, lane: 12 },
+  city: { motorway: 60, trunk: 40, primary: 38, secondary: 34, tertiary: 30, street: 20, lane: 11 },
+  suburb: { motorway: 70, trunk: 46, primary: 41, secondary: 36, tertiary: 32, street: 22, lane: 12 },
   country: { motorway: 85, trunk: 66, primary: 54, secondary: 45, tertiary: 37, street: 25, lane: 13 }
 };
 
-export const AREAS = Object.keys(FREE_SPEEDS);
-
-const ROADS = AREAS.flatMap((area) =>
-  Object.entries(FREE_SPEEDS[area]).map(([roadClass, speed]) => ({ area, roadClass, speed }))
-).sort((a, b) => a.speed - b.speed);
+const ROADS = Object.keys(FREE_SPEEDS)
+  .flatMap((area) =>
+    Object.entries(FREE_SPEEDS[area]).map(([roadClass, speed]) => ({ area, roadClass, speed }))
+  )
+  .sort((a, b) => a.speed - b.speed);
 
 export const roadWithSpeed = (kmPerHour) =>
   ROADS.find((road) => road.speed >= Math.round(kmPerHour)) ?? ROADS.at(-1);
