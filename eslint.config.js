@@ -65,7 +65,7 @@ export default [
   },
   {
     files: ["{mobile,web,dev/phone}/**/*.{js,jsx}"],
-    languageOptions: { globals: { ...globals.browser, require: "readonly" } },
+    languageOptions: { globals: { ...globals.browser, require: "readonly", process: "readonly" } },
     plugins: { react, "react-hooks": reactHooks },
     settings: { react: { version: "19.2" } },
     rules: {

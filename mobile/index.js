@@ -1,0 +1,4 @@
+import { deviceParts } from "@/device/device-parts";
+import { startApp } from "@/shell/start-app";
+
+startApp(deviceParts);

@@ -1,0 +1,12 @@
+import { Stack } from "expo-router";
+import { useLiveUpdates } from "./use-live-updates";
+import { useProfileSync } from "./use-profile-sync";
+import { useStackOptions } from "./use-stack-options";
+
+/** Holds every signed-in screen. Hooks that must run whichever of them is open are called here. */
+export function RiderLayout() {
+  useLiveUpdates();
+  useProfileSync();
+
+  return <Stack screenOptions={useStackOptions()} />;
+}
