@@ -48,7 +48,7 @@ export const travelSearchInput = z.discriminatedUnion("mode", [journeySearchInpu
 export const isBookableDate = (date, today) => between(daysBetween(today, date), 0, limits.travelDaysAhead);
 
 const readAge = (typed) =>
-  typeof typed === "string" && /^\d+$/.test(plainDigits(typed)) ? Number(plainDigits(typed)) : typed;
+  typeof typed === "string" && /^\p{Nd}+$/u.test(typed.trim()) ? Number(plainDigits(typed)) : typed;
 
 export const passengerInput = z.object({
   name: nameInput,
