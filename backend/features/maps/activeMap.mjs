@@ -20,11 +20,18 @@ export async function activeMap({ db, config }) {
   const [map] = await newestMaps(db, 1);
   if (!map) return null;
   const files = mapFiles(path.resolve(config.mapDir, map.folder));
-  return existsSync(files.graphDir) ? { ...map, ...files } : null;
+  return existsSync(files.placesFile) ? { ...map, ...files } : null;
 }
 
-export async function requireMap(services) {
-  const map = await activeMap(services);
-  if (!map) throw new Refusal(503, "maps:noMap");
-  return map;
+/**
+ * Gives a function that answers with the map in service, or refuses. Callers who ask together share one
+ * read, so a crowd of them holds a single connection.
+ */
+export function followMap(services) {
+  let reading;
+  return async () => {
+    const map = await (reading ??= activeMap(services).finally(() => (reading = null)));
+    if (!map) throw new Refusal(503, "maps:noMap");
+    return map;
+  };
 }

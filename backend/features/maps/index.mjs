@@ -1,5 +1,5 @@
 import { activeMap } from "./activeMap.mjs";
-import { mapRoutes } from "./routes.mjs";
+import { addMapRoutes } from "./routes.mjs";
 
 export async function createFeature(services) {
   if (!(await activeMap(services))) {
@@ -8,5 +8,5 @@ export async function createFeature(services) {
         "Run: npm run map:import -- FILE.osm.pbf"
     );
   }
-  return { routes: (api) => mapRoutes(api, services) };
+  return { routes: (api) => addMapRoutes(api, services) };
 }

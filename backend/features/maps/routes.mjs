@@ -1,11 +1,12 @@
 import { readFile } from "node:fs/promises";
+import path from "node:path";
 import { promisify } from "node:util";
 import { gunzip, gzipSync } from "node:zlib";
 import { MAX_TILE_ZOOM } from "@payana/common/mapStyle.js";
 import * as z from "zod";
 import { route } from "../../http/route.mjs";
 import { latitude, longitude, point } from "../../http/schemas.mjs";
-import { requireMap, tileFile } from "./activeMap.mjs";
+import { followMap, tileFile } from "./activeMap.mjs";
 
 const EMPTY_TILE = gzipSync("");
 const inflate = promisify(gunzip);
@@ -30,21 +31,28 @@ const readTile = (map, address) =>
     throw error;
   });
 
-export function mapRoutes(api, services) {
+export function addMapRoutes(api, services) {
+  const currentMap = followMap(services);
+
   api.get("/map", route("public", "The service's city and the map's extent", { gives: area }), () =>
-    requireMap(services)
+    currentMap()
   );
 
   api.get(
     "/tiles/:z/:x/:y.mvt",
     route("public", "A vector tile of the base map, © OpenStreetMap contributors", {
       params: tileAddress,
-      gives: z.file()
+      gives: z.file(),
+      rateLimit: false
     }),
     async (request, reply) => {
-      const tile = await readTile(await requireMap(services), request.params);
+      const map = await currentMap();
+      const tile = await readTile(map, request.params);
+      const etag = `W/"${path.basename(map.folder)}"`;
       reply.type("application/vnd.mapbox-vector-tile");
       reply.header("cache-control", "public, max-age=3600").header("vary", "accept-encoding, origin");
+      reply.header("etag", etag);
+      if (request.headers["if-none-match"] === etag) return reply.code(304).send();
       if (!request.headers["accept-encoding"]?.includes("gzip")) return inflate(tile);
       reply.header("content-encoding", "gzip");
       return tile;

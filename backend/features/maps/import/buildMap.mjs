@@ -1,20 +1,51 @@
+import { metresBetween } from "@payana/common/geo.js";
+import { greatest, least, median, rollup } from "d3-array";
+import { gatherPlaces } from "../../places/build/gatherPlaces.mjs";
+import { indexNames } from "../../places/build/indexNames.mjs";
+import { kindOf } from "../../places/build/kinds.mjs";
+import { sampleRoads } from "../../places/build/sampleRoads.mjs";
+import { writeGazetteer } from "../../places/gazetteer.mjs";
 import { buildGraph } from "../../routing/buildGraph.mjs";
 import { mapFiles } from "../activeMap.mjs";
 import { cutTiles } from "./cutTiles.mjs";
 import { readShapes } from "./readShapes.mjs";
-import { boundsOf, middleOf } from "./shapes.mjs";
-import { areaLayer, drawingOfShape, isRoad } from "./tileLayers.mjs";
+import { boundsOf } from "./shapes.mjs";
+import { areaLayer, drawingOfPlace, drawingOfShape, isRoad } from "./tileLayers.mjs";
+
+/** The town that holds the most places. A map without towns is centred on a road in its middle. */
+function findCity(places, roads) {
+  const sizes = rollup(
+    places,
+    ({ length }) => length,
+    ({ locality }) => locality?.split(", ").at(-1)
+  );
+  const towns = places.filter(({ category }) => category === "town");
+  const city = greatest(towns, ({ label, fame }) => (sizes.get(label) ?? 0) + fame);
+  if (city) return { name: city.label, centre: { lat: city.lat, lng: city.lng } };
+
+  const starts = roads.map(({ coords: [lng, lat] }) => ({ lat, lng }));
+  const middle = { lat: median(starts, ({ lat }) => lat), lng: median(starts, ({ lng }) => lng) };
+  return { name: null, centre: least(starts, (start) => metresBetween(start, middle)) };
+}
 
 /** Turns an extract into the files of one map, in `dir`. */
-export async function buildMap({ pbfFile, dir, onProgress }) {
-  const { graphDir, tilesDir } = mapFiles(dir);
+export async function buildMap({ pbfFile, dir, onProgress = () => {} }) {
+  const { graphDir, tilesDir, placesFile } = mapFiles(dir);
   onProgress("Reading the file");
-  const shapes = await readShapes(pbfFile, (tags) => isRoad(tags) || areaLayer(tags));
+  const shapes = await readShapes(pbfFile, (tags) => isRoad(tags) || areaLayer(tags) || kindOf(tags));
   const roads = shapes.filter(({ type, tags }) => type === "line" && isRoad(tags));
   if (!roads.length) throw new Error(`${pbfFile} has no roads.`);
+
   await buildGraph({ pbfFile, graphDir, onProgress });
+
+  onProgress("Gathering places");
+  const places = gatherPlaces(shapes);
+  onProgress(`Indexing ${places.length} places`);
+  await writeGazetteer(placesFile, { places, names: indexNames(places), roadSamples: sampleRoads(roads) });
+
   onProgress("Cutting tiles");
-  const tiles = await cutTiles(shapes.map(drawingOfShape).filter(Boolean), tilesDir);
-  const bounds = boundsOf(roads);
-  return { name: null, centre: middleOf(bounds), bounds, places: 0, tiles };
+  // Where labels collide, the first in the tile wins.
+  const labels = places.toSorted((a, b) => b.fame - a.fame).map(drawingOfPlace);
+  const tiles = await cutTiles([...shapes.map(drawingOfShape), ...labels].filter(Boolean), tilesDir);
+  return { ...findCity(places, roads), bounds: boundsOf(roads), places: places.length, tiles };
 }

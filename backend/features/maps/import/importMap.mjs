@@ -25,7 +25,7 @@ async function removeUnused(tx, mapDir, home) {
  * Builds a map in a new folder, then puts it in service with one insert. Until that commits, the old map
  * serves. `config` needs only `databaseUrl` and `mapDir`. Gives `{name, centre, bounds, places, tiles}`.
  */
-export async function importMap({ config, pbfFile, onProgress = () => {} }) {
+export async function importMap({ config, pbfFile, onProgress }) {
   await migrate(config.databaseUrl);
   const db = openDatabase({ ...config, databasePool: 1 });
   try {

@@ -7,7 +7,7 @@ const ROADS = new Map(
     trunk: ["highway", 4],
     primary: ["highway", 7],
     secondary: ["road", 9],
-    tertiary: ["road", 10],
+    tertiary: ["road", 11],
     motorway_link: ["road", 12],
     trunk_link: ["road", 12],
     primary_link: ["road", 12],

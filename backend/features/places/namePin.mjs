@@ -1,0 +1,40 @@
+import { least } from "d3-array";
+
+const SERVED_METRES = 2000;
+const AT_PLACE_METRES = 15;
+const ON_ROAD_METRES = 45;
+const NEAR_METRES = 400;
+const LOCALITY_METRES = 3000;
+const AREAS = ["town", "locality"];
+
+/**
+ * What to call a point: `{name, isExact, locality}`, where the name is that of the place or road it is on,
+ * or else of something near, or null. Gives null for a point with no road around it.
+ */
+export function namePin({ places, roads }, at) {
+  const roadsAround = roads.nearest({ at, metres: SERVED_METRES, most: 8 });
+  if (!roadsAround.length) return null;
+
+  const around = places.nearest({ at, metres: LOCALITY_METRES, most: 60 });
+  const isArea = ({ id }) => AREAS.includes(places.category(id));
+  const [closest] = around;
+  const locality = closest ? (isArea(closest) ? places.label : places.locality)(closest.id) : null;
+  const named = (name, isExact) => ({
+    name,
+    isExact,
+    locality: locality === name ? places.locality(closest.id) : locality
+  });
+
+  // A driver knows the mall, not the kiosk beside it.
+  const gap = ({ id, metres }) => (metres - places.radius(id)) / (0.5 + 4 * places.fame(id));
+  const spots = around.filter((found) => !isArea(found) && places.category(found.id) !== "road");
+  const spot = least(spots, gap);
+  if (spot && gap(spot) <= AT_PLACE_METRES) return named(places.label(spot.id), true);
+
+  const road = roadsAround.find(({ id }) => roads.label(id));
+  if (road?.metres <= ON_ROAD_METRES) return named(roads.label(road.id), true);
+  if (spot?.metres <= NEAR_METRES) return named(places.label(spot.id), false);
+  if (road?.metres <= NEAR_METRES) return named(roads.label(road.id), false);
+  const area = around.find(isArea);
+  return area ? named(places.label(area.id), false) : { name: null, locality };
+}

@@ -1,0 +1,68 @@
+import { max, sum } from "d3-array";
+import { inIndianScript } from "../words/latin.mjs";
+import { speltInitials, wordsOf } from "../words/words.mjs";
+import { findTerms } from "./findTerms.mjs";
+import { wordWeight } from "./terms.mjs";
+
+export const MOST_TYPED_WORDS = 12;
+const MOST_JOINED = 3;
+// What follows a comma usually says where the place is, not what it is called.
+const AFTER_COMMA = 0.5;
+const STATE_OR_COUNTRY =
+  /,\s*(india|karnataka|kerala|tamil ?nadu|telangana|maharashtra|gujarat|rajasthan|haryana|punjab|bihar|odisha|assam|jharkhand|chhattisgarh|uttarakhand|west bengal|\w+ pradesh)[\s\d-]*(?=,|$)/gi;
+
+/** Other terms that the words may stand for: "mahatma gandhi road" for "mgroad", एचएसआर for "hsr". */
+function initialsFor(words) {
+  if (words.every(({ isTransliterated }) => isTransliterated)) {
+    const letters = words.map(({ text }) => speltInitials(text));
+    if (letters.every(Boolean)) return [letters.join("")];
+  }
+  if (words.length < 3 || words.some(({ text }) => text.length < 4)) return [];
+  return [words[0].text[0] + words[1].text[0] + words[2].text];
+}
+
+function* piecesOf(words) {
+  for (let first = 0; first < words.length; first++) {
+    for (let count = 1; count <= Math.min(MOST_JOINED, words.length - first); count++) {
+      const run = words.slice(first, first + count);
+      yield {
+        first,
+        count,
+        text: run.map(({ text }) => text).join(""),
+        initials: initialsFor(run),
+        isLast: first + count === words.length,
+        isTransliterated: run.some(({ isTransliterated }) => isTransliterated)
+      };
+    }
+  }
+}
+
+/**
+ * Gives each typed word's `weights`, which add up to 1, and the `pieces` `{first, count, terms}` to look for.
+ * Neighbouring words are also tried run together, since "Indira Nagar" is "Indiranagar".
+ */
+export function readQuery(names, query) {
+  const words = query
+    .replace(STATE_OR_COUNTRY, "")
+    .split(",")
+    .flatMap((part, at) =>
+      wordsOf(part).map((text) => ({
+        text,
+        isTransliterated: inIndianScript(part),
+        stress: at ? AFTER_COMMA : 1
+      }))
+    )
+    .slice(0, MOST_TYPED_WORDS);
+  const pieces = Array.from(piecesOf(words), (piece) => ({ ...piece, terms: findTerms(names, piece) }));
+
+  const weights = pieces
+    .filter(({ count }) => count === 1)
+    .map(({ text, terms }, at) => {
+      const best = max(terms.values());
+      const uses = max(terms, ([id, quality]) => (quality > best - 0.1 ? names.uses[id] : 0));
+      const weight = wordWeight(text, uses ?? 0, names.placeOfName.length);
+      return weight * words[at].stress;
+    });
+  const total = sum(weights);
+  return { pieces, weights: weights.map((weight) => weight / total) };
+}
