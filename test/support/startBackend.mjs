@@ -13,13 +13,15 @@ const MONDAY_NOON = "2027-01-11T12:00:00+05:30";
 /**
  * The real backend on a database of its own, sending real SMS and mail to an inbox. Its clock stands
  * still, and background work runs only in `settle` and `advance`, so that tests never race it.
+ * `demoMap: true` gives it places and tiles; with the backend's own `openRouter` it also routes on them.
  */
 export async function startBackend({
   settings,
+  demoMap,
   openRouter = openStraightRouter,
   frozenAt = MONDAY_NOON
 } = {}) {
-  const [database, inbox] = await Promise.all([createTestDatabase(), startInbox()]);
+  const [database, inbox] = await Promise.all([createTestDatabase({ demoMap }), startInbox()]);
   const config = readConfig({
     ...devSettings,
     ...inbox.settings,
