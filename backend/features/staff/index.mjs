@@ -1,0 +1,9 @@
+import { hashToken } from "../../secrets.mjs";
+import { deleteOldStaffSessions, findStaffSession } from "./queries.mjs";
+import { addStaffRoutes } from "./routes.mjs";
+
+export const createFeature = (services) => ({
+  routes: (api) => addStaffRoutes(api, services),
+  authenticators: { staff: (token) => findStaffSession(services.db, hashToken(token), services.clock.now()) },
+  listeners: { "data.expiring": deleteOldStaffSessions }
+});

@@ -1,0 +1,24 @@
+import { columnsAndValues, sql } from "../../db/sql.mjs";
+
+export const saveMember = (db, member) =>
+  db.row(sql`
+    insert into staff ${columnsAndValues(member)}
+    on conflict (email) do update set role = excluded.role returning *`);
+
+export const findMember = (db, email) => db.row(sql`select * from staff where email = ${email}`);
+
+export const insertStaffSession = (db, session) =>
+  db.row(sql`insert into staff_sessions ${columnsAndValues(session)}`);
+
+export const findStaffSession = (db, tokenHash, now) =>
+  db.row(sql`
+    select staff.*, token_hash from staff_sessions join staff on staff.id = staff_id
+    where token_hash = ${tokenHash} and expires_at > ${now}`);
+
+export const deleteStaffSession = (db, tokenHash) =>
+  db.row(sql`delete from staff_sessions where token_hash = ${tokenHash}`);
+
+export const deleteOldStaffSessions = (db, { now }) =>
+  db.row(sql`delete from staff_sessions where expires_at < ${now}`);
+
+export const insertAuditEntry = (db, entry) => db.row(sql`insert into audit_log ${columnsAndValues(entry)}`);
