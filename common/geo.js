@@ -38,3 +38,21 @@ export const encodePath = (points) =>
     points.map(({ lat, lng }) => [lat, lng]),
     POLYLINE_PRECISION
   );
+
+/** How far a point lies from a path, and what share of the path is left beyond its nearest spot. */
+export function locateOnPath(path, point) {
+  const corners = path.map((corner) => offsetFrom(point, corner));
+  let nearest = { offMetres: Math.hypot(corners[0].east, corners[0].north), along: 0 };
+  let travelled = 0;
+  for (let index = 1; index < corners.length; index++) {
+    const from = corners[index - 1];
+    const east = corners[index].east - from.east;
+    const north = corners[index].north - from.north;
+    const length = Math.sqrt(east ** 2 + north ** 2);
+    const share = Math.min(1, Math.max(0, -(from.east * east + from.north * north) / length ** 2 || 0));
+    const offMetres = Math.sqrt((from.east + east * share) ** 2 + (from.north + north * share) ** 2);
+    if (offMetres < nearest.offMetres) nearest = { offMetres, along: travelled + length * share };
+    travelled += length;
+  }
+  return { offMetres: nearest.offMetres, shareLeft: travelled ? 1 - nearest.along / travelled : 0 };
+}

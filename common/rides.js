@@ -40,3 +40,13 @@ export function scheduleProblem(scheduledAt, now) {
 /** The places that a ride visits after its pickup, in order. */
 export const waypointsOf = ({ pickup, stops, destination, tripWay }) =>
   [...stops, destination, tripWay === "roundTrip" && pickup].filter(Boolean);
+
+/** Open and happening now. A scheduled ride is not, until its driver sets off. */
+export const isUnderWay = ({ status, scheduledAt }) =>
+  (scheduledAt ? ["arriving", "started"] : openStatuses).includes(status);
+
+/** The key under `ride:status` that a rider reads. */
+export function shownStatus({ status, scheduledAt, paidAt }) {
+  if (status === "searching" && scheduledAt) return "pending";
+  return paidAt ? "paid" : status;
+}
