@@ -12,7 +12,7 @@ const BEHIND_TIMERS = 1;
 export function createOutbox({ clock, gateways, jobs, log, secrets }) {
   jobs.define("sendMessage", {
     async work({ channel, template, sealed, expiresAt }) {
-      if (clock.now() > new Date(expiresAt)) return log.error({ channel, template }, "message never sent");
+      if (clock.now() > new Date(expiresAt)) return log.warn({ channel, template }, "message never sent");
       await gateways[channel].send({ template, ...secrets.unseal(sealed) });
     }
   });

@@ -2,7 +2,8 @@ import { Refusal } from "../refusal.mjs";
 
 /**
  * Every route names who may call it in `config.access`: "public", or one of the features'
- * authenticators. `config.roles` narrows that. The caller becomes `request.actor`.
+ * authenticators. `config.roles` narrows that. The caller becomes `request.actor`, on a public
+ * route only if it `recognises` such callers.
  */
 export function guardAccess(api, authenticators) {
   api.decorateRequest("actor", null);
@@ -17,10 +18,12 @@ export function guardAccess(api, authenticators) {
   });
 
   api.addHook("onRequest", async (request) => {
-    const { access, roles } = request.routeOptions.config;
-    if (access === "public" || request.is404) return;
+    const { access, roles, recognises } = request.routeOptions.config;
+    const authenticate = authenticators[recognises ?? access];
+    if (!authenticate) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-    request.actor = token && (await authenticators[access](token));
+    request.actor = token && (await authenticate(token));
+    if (access === "public") return;
     if (!request.actor) throw new Refusal(401, "http:signedOut");
     if (roles && !roles.includes(request.actor.role)) throw new Refusal(403, "http:forbidden");
   });

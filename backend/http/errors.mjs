@@ -11,7 +11,7 @@ function describeInvalidInput(issues, t) {
   return { code: "invalidInput", message: problems[0][1], fields: Object.fromEntries(problems.toReversed()) };
 }
 
-function describeRefusal({ code, textKey, field, details }, t) {
+export function describeRefusal({ code, textKey, field, details }, t) {
   const message = t(textKey, { replace: details });
   return {
     code,

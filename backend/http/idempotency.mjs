@@ -21,8 +21,16 @@ export function createOnce({ clock, db, secrets }, request, { create, read }) {
       values (${request.actor.id}, ${hashToken(key)}, ${requestHash}, ${id}, ${clock.now()})
       on conflict (actor_id, key_hash) do update set record_id = kept.record_id
       returning record_id, request_hash`);
-    if (first.recordId === id) return create(tx, id);
     if (first.requestHash !== requestHash) throw new Refusal(422, "http:keyReused");
-    return read(tx, first.recordId);
+    if (first.recordId !== id) return read(tx, first.recordId);
+
+    const record = await create(tx, id);
+    // `create` may find that the record is there already, under another id.
+    if (record?.id && record.id !== id) {
+      await tx.row(sql`
+        update idempotency_keys set record_id = ${record.id}
+        where actor_id = ${request.actor.id} and key_hash = ${hashToken(key)}`);
+    }
+    return record;
   });
 }

@@ -1,0 +1,89 @@
+// Offers are worked out when a driver asks, from the rides and positions as they stand. Nothing is
+// stored, so no offer can go stale and any process can answer.
+import { before, MINUTE } from "@payana/common/durations.js";
+import { METRES_PER_DEGREE } from "@payana/common/geo.js";
+import { limits } from "@payana/common/limits.js";
+import { raw, sql } from "../../db/sql.mjs";
+import { faceCheckedSince } from "../rides/assignedDriver.mjs";
+
+const ON_DUTY_FOR = 2 * MINUTE;
+
+const constant = (number) => raw(String(number));
+const DEGREE = constant(METRES_PER_DEGREE);
+const REACH_NOW = constant(10_000);
+const REACH_SCHEDULED = constant(40_000);
+// An offer starts with the nearest driver and those about as near, and widens by the second.
+const FIRST_CIRCLE = constant(500);
+const WIDENS_EACH_SECOND = constant(100);
+// As in the driver_positions table.
+const CELLS_PER_DEGREE = constant(50);
+
+const pickupLat = sql`(ride.pickup -> 'lat')::float8`;
+const pickupLng = sql`(ride.pickup -> 'lng')::float8`;
+const lngDegree = sql`(${DEGREE} * cosd(${pickupLat}))`;
+const metresToPickup = sql`
+  (point(0, 0) <-> point((position.lng - ${pickupLng}) * ${lngDegree}, (position.lat - ${pickupLat}) * ${DEGREE}))`;
+
+/** Whether `driver` may take `ride`. Half an hour lies between two of a driver's rides. */
+const isEligible = (now) => sql`
+  not driver.suspended and not driver.suspended_by_staff
+  and driver.face_verified_at > ${faceCheckedSince(now)}
+  and coalesce(ride.vehicle_class, ride.transmission) = any(driver.serves)
+  and driver.id <> all(ride.excluded_drivers)
+  and not exists (
+    select from rides other
+    where other.driver_id = driver.id and other.status in ('assigned', 'arriving', 'started')
+      and (other.status <> 'assigned' or other.start_at - interval '30 minutes' < greatest(ride.expected_end_at, ${now}))
+      and ride.start_at - interval '30 minutes' < greatest(other.expected_end_at, ${now}))`;
+
+const isOnDuty = (now) => sql`position.at > ${before(now, ON_DUTY_FOR)}`;
+
+const isInReach = sql`
+  ${metresToPickup} <= case when ride.scheduled_at is null then ${REACH_NOW} else ${REACH_SCHEDULED} end`;
+
+const cell = (degrees) => sql`floor((${degrees}) * ${CELLS_PER_DEGREE})::int`;
+
+const hasDriverWithin = (metres, now) => sql`
+  exists (
+    select from generate_series(
+      ${cell(sql`${pickupLat} - ${metres} / ${DEGREE}`)}, ${cell(sql`${pickupLat} + ${metres} / ${DEGREE}`)}) band
+    cross join lateral (
+      select driver_id from driver_positions position
+      where lat_cell = band
+        and lng_cell between ${cell(sql`${pickupLng} - ${metres} / ${lngDegree}`)}
+          and ${cell(sql`${pickupLng} + ${metres} / ${lngDegree}`)}
+        and ${isOnDuty(now)} and ${metresToPickup} < ${metres}
+      offset 0) near
+    join drivers driver on driver.id = near.driver_id
+    where ${isEligible(now)})`;
+
+export const findOffers = (db, driverId, now) =>
+  db.rows(sql`
+    select * from (
+      select ride.*, round(${metresToPickup})::int as metres_to_pickup,
+        ${metresToPickup} - ${FIRST_CIRCLE}
+          - ${WIDENS_EACH_SECOND} * date_part('epoch', ${now} - ride.searching_since) as rivals_within
+      from drivers driver
+      join driver_positions position on position.driver_id = driver.id
+      join rides ride on ride.status = 'searching' and point(${pickupLng}, ${pickupLat})
+        <@ circle(point(position.lng, position.lat), ${REACH_SCHEDULED} / (1 + ${DEGREE} * cosd(position.lat)))
+      where driver.id = ${driverId} and ride.search_until > ${now}
+        and ${isOnDuty(now)} and ${isInReach} and ${isEligible(now)}
+      order by ride.scheduled_at nulls first, metres_to_pickup
+      offset 0) ride
+    where rivals_within <= 0 or not ${hasDriverWithin(sql`rivals_within`, now)}
+    limit ${constant(limits.page)}`);
+
+export const findStanding = (db, { rideId, driverId }, now) =>
+  db.row(sql`
+    select ${isEligible(now)} as eligible, ${isOnDuty(now)} and ${isInReach} as near
+    from rides ride, drivers driver left join driver_positions position on position.driver_id = driver.id
+    where ride.id = ${rideId} and driver.id = ${driverId}`);
+
+/** For staff who assign by hand: eligible drivers, on duty or not, nearest first. */
+export const findCandidates = (db, rideId, now) =>
+  db.rows(sql`
+    select driver.*, round(${metresToPickup})::int as metres_to_pickup, position.at as seen_at
+    from rides ride, drivers driver join driver_positions position on position.driver_id = driver.id
+    where ride.id = ${rideId} and ${isInReach} and ${isEligible(now)}
+    order by metres_to_pickup limit ${constant(limits.page)}`);

@@ -1,0 +1,25 @@
+import { assignments, columnsAndValues, sql } from "../../db/sql.mjs";
+
+export const upsertDriver = (db, id, driver) =>
+  db.row(sql`
+    insert into drivers ${columnsAndValues({ id, ...driver })}
+    on conflict (id) do update set ${assignments(driver)} returning *`);
+
+export const findDriver = (db, id) => db.row(sql`select * from drivers where id = ${id}`);
+
+/** Makes one driver's actions take turns. Lock the driver before any ride. */
+export const lockDriver = (tx, id) => tx.row(sql`select * from drivers where id = ${id} for no key update`);
+
+export const markSuspendedByStaff = (db, id, suspended) =>
+  db.row(sql`update drivers set suspended_by_staff = ${suspended} where id = ${id} returning *`);
+
+export const insertDriverSession = (db, session) =>
+  db.row(sql`insert into driver_sessions ${columnsAndValues(session)}`);
+
+export const findDriverSession = (db, tokenHash, now) =>
+  db.row(
+    sql`select driver_id as id from driver_sessions where token_hash = ${tokenHash} and expires_at > ${now}`
+  );
+
+export const deleteOldDriverSessions = (db, { now }) =>
+  db.row(sql`delete from driver_sessions where expires_at < ${now}`);

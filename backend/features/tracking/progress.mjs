@@ -1,0 +1,64 @@
+// Routes, ETAs and the running meter are worked out here in batches, so that neither a poll nor a
+// location write has to.
+import { isUnderWay } from "@payana/common/rides.js";
+import { emptyMeter, feedMeter, meteredMetres } from "../../metering/meter.mjs";
+import { tellRider } from "../../realtime.mjs";
+import { Refusal } from "../../refusal.mjs";
+import { guide } from "./guidance.mjs";
+import { claimMovedRides, deleteProgress, insertProgress, saveProgress } from "./queries.mjs";
+
+const BATCH = 100;
+
+const legOf = (ride) =>
+  ride.driverId && isUnderWay(ride) && (ride.status === "started" ? "trip" : "approach");
+
+export async function followLegs(tx, { ride, previous }) {
+  if (legOf(ride) === legOf(previous)) return;
+  if (legOf(previous)) await deleteProgress(tx, ride.id);
+  if (legOf(ride)) await insertProgress(tx, ride);
+}
+
+async function workOut({ clock, log, router }, ride) {
+  // One driver off the map must not hold up the rest of the batch.
+  const findRoute = (points) =>
+    router.route(points, { live: true }).catch((err) => {
+      if (!(err instanceof Refusal)) log.warn({ err }, "routing a live ride failed");
+    });
+  const meter = ride.fixes.reduce((next, fix) => feedMeter(next, fix), ride.meter ?? emptyMeter());
+  return {
+    id: ride.id,
+    leg: ride.leg,
+    fixAt: ride.fixAt,
+    meter,
+    metres: meteredMetres(meter),
+    meteredUntil: ride.fixes.length ? new Date(ride.fixes.at(-1).at) : ride.meteredUntil,
+    ...(await guide(ride, { now: clock.now(), findRoute }))
+  };
+}
+
+async function trackBatch(services, rideId) {
+  const rides = await claimMovedRides(services.db, { most: BATCH, rideId });
+  if (!rides.length) return 0;
+  const figures = await Promise.all(rides.map((ride) => workOut(services, ride)));
+
+  await services.db.transaction(async (tx) => {
+    const saved = new Set((await saveProgress(tx, figures)).map(({ id }) => id));
+    const tracked = [];
+    for (const [index, ride] of rides.entries()) {
+      if (!saved.has(ride.id)) continue;
+      if (figures[index].routeVersion !== ride.routeVersion)
+        await tellRider(tx, ride.userId, "bookings", ride.id);
+      tracked.push({ ...ride, ...figures[index] });
+    }
+    await services.events.emit(tx, "rides.tracked", { rides: tracked });
+  });
+  return rides.length;
+}
+
+export async function trackMovedRides(services) {
+  while ((await trackBatch(services)) === BATCH);
+}
+
+/** Gives a new leg its route without waiting for the next batch, which still serves if this fails. */
+export const trackRideNow = (services, rideId) =>
+  trackBatch(services, rideId).catch((err) => services.log.warn({ err }, "tracking a ride failed"));

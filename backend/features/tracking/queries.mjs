@@ -1,0 +1,93 @@
+import { empty, sql } from "../../db/sql.mjs";
+
+/** One statement, as it runs for every driver every few seconds. Only a trip's fixes are kept. */
+export const saveFixes = (db, driverId, newest, fixes) =>
+  db.row(sql`
+    with moved as (
+      insert into driver_positions as known (driver_id, lat, lng, heading, at)
+      values (${driverId}, ${newest.lat}, ${newest.lng}, ${newest.heading}, ${newest.at})
+      on conflict (driver_id) do update
+      set lat = excluded.lat, lng = excluded.lng, heading = excluded.heading, at = excluded.at
+      where excluded.at >= known.at)
+    insert into ride_fixes (ride_id, at, lat, lng, accuracy, heading)
+    select rides.id, fix.at, fix.lat, fix.lng, fix.accuracy, fix.heading
+    from rides, json_populate_recordset(null::ride_fixes, ${JSON.stringify(fixes)}) fix
+    where driver_id = ${driverId} and status = 'started' and fix.at >= started_at
+    on conflict do nothing`);
+
+const fixList = sql`
+  coalesce(json_agg(json_build_object(
+    'lat', lat, 'lng', lng, 'accuracy', accuracy, 'at', round(extract(epoch from at) * 1000)) order by at), '[]')`;
+
+export const findFixes = async (db, rideId, until) =>
+  (await db.row(sql`select ${fixList} as fixes from ride_fixes where ride_id = ${rideId} and at <= ${until}`))
+    .fixes;
+
+/** With `liveJoins`, what `liveView` needs besides the ride's own columns. */
+export const liveColumns = sql`
+  route_version, eta_seconds, places_reached, progress.metres,
+  position.lat, position.lng, position.heading, position.at as fix_at`;
+
+// A driver is seen only through a progress row, which exists only while the ride is under way.
+export const liveJoins = sql`
+  left join ride_progress progress on progress.ride_id = rides.id
+  left join driver_positions position on position.driver_id = rides.driver_id and progress.ride_id is not null`;
+
+export const findLiveRide = (db, id, userId) =>
+  db.row(sql`
+    select status, version, flags, rates, started_at, ${liveColumns}
+    from rides ${liveJoins} where rides.id = ${id} and user_id = ${userId}`);
+
+export const deleteProgress = (tx, rideId) =>
+  tx.row(sql`delete from ride_progress where ride_id = ${rideId}`);
+
+export const insertProgress = (tx, { id, version }) =>
+  tx.row(sql`insert into ride_progress (ride_id, leg) values (${id}, ${version}) on conflict do nothing`);
+
+/** Takes up rides whose driver has reported since they were last looked at. No other process gets them. */
+export const claimMovedRides = (db, { most, rideId }) =>
+  db.rows(sql`
+    with moved as (
+      select rides.id, user_id, status, kind, booking_type, trip_way, pickup, stops, destination, started_at,
+        position.lat, position.lng, position.at
+      from ride_progress progress
+      join rides on rides.id = ride_id
+      join driver_positions position using (driver_id)
+      where position.at is distinct from fix_at ${rideId ? sql`and ride_id = ${rideId}` : empty}
+      order by fix_at nulls first limit ${most}
+      for no key update of progress skip locked)
+    update ride_progress progress set fix_at = moved.at from moved where ride_id = moved.id
+    returning moved.*, progress.*, (
+      select ${fixList} from ride_fixes
+      where ride_id = moved.id and at > coalesce(metered_until, '-infinity')) as fixes`);
+
+/** Gives the rides saved: not those that began another leg, or were taken up again, meanwhile. */
+export const saveProgress = (tx, figures) =>
+  tx.rows(sql`
+    with fresh as (
+      select fresh.* from ride_progress
+      join json_to_recordset(${JSON.stringify(figures)}) as fresh(
+        id uuid, leg int, "fixAt" timestamptz, route jsonb, "routedAt" timestamptz, "routeVersion" int,
+        "plannedPolyline" text, "placesReached" int, "etaSeconds" int, meter jsonb,
+        "meteredUntil" timestamptz, metres int)
+        on (id, fresh.leg, "fixAt") = (ride_id, ride_progress.leg, fix_at)
+      for no key update of ride_progress skip locked)
+    update ride_progress progress set
+      route = case when route_version = "routeVersion" then progress.route else fresh.route end,
+      planned_polyline = case when route_version = "routeVersion" then planned_polyline else "plannedPolyline" end,
+      route_version = "routeVersion", routed_at = "routedAt", places_reached = "placesReached",
+      eta_seconds = "etaSeconds", meter = fresh.meter, metered_until = "meteredUntil", metres = fresh.metres
+    from fresh where ride_id = id returning id`);
+
+export const insertPath = (tx, rideId, polyline, at) =>
+  tx.row(sql`insert into ride_paths (ride_id, polyline, at) values (${rideId}, ${polyline}, ${at})`);
+
+const deleteTraces = (tx, condition) =>
+  tx.row(sql`
+    with fixes as (delete from ride_fixes where ${condition})
+    delete from ride_paths where ${condition}`);
+
+export const deleteTracesOfRider = (tx, userId) =>
+  deleteTraces(tx, sql`ride_id in (select id from rides where user_id = ${userId})`);
+
+export const deleteTracesBefore = (tx, moment) => deleteTraces(tx, sql`at < ${moment}`);
