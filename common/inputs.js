@@ -50,7 +50,7 @@ export const messageInput = paragraphInput(limits.message, "input:message");
 export const commentInput = paragraphInput(limits.comment, "input:comment");
 
 /** Promo, referral and bank codes, which ignore case and outer spaces. */
-export const shortCodeInput = lineInput(30, "input:shortCode").toUpperCase();
+export const shortCodeInput = lineInput(limits.shortCode, "input:shortCode").toUpperCase();
 
 /** A field that may be left out, null or blank. */
 export const optionalInput = (input) =>

@@ -3,6 +3,7 @@ export const limits = {
   bodyDepth: 8,
   name: 100,
   label: 200,
+  shortCode: 30,
   message: 500,
   comment: 2000,
   page: 20,

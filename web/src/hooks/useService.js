@@ -1,6 +1,7 @@
 import { createServiceTime } from "@payana/common/time.js";
-import { createContext, use, useEffect, useMemo, useState } from "react";
+import { createContext, use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { useDeviceNow } from "./useDeviceNow.js";
 
 /** The answer of `GET /service`, and `aheadMs`: how far its clock is ahead of this device's. */
 export const ServiceContext = createContext(null);
@@ -17,12 +18,4 @@ export function useServiceTime() {
 }
 
 /** The service's present moment, whatever the device's clock says, renewed every `everyMs`. */
-export function useNow(everyMs) {
-  const { aheadMs } = useService();
-  const [deviceNow, setDeviceNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setDeviceNow(Date.now()), everyMs);
-    return () => clearInterval(timer);
-  }, [everyMs]);
-  return new Date(deviceNow + aheadMs);
-}
+export const useNow = (everyMs) => new Date(useDeviceNow(everyMs) + useService().aheadMs);

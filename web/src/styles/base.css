@@ -51,13 +51,23 @@
   }
 
   body {
-    min-height: 100dvh;
     background: linear-gradient(var(--page-stops));
     color: var(--text);
     font:
       var(--text-body) / 1.45 system-ui,
       sans-serif;
     overflow-wrap: break-word;
+  }
+
+  #root,
+  main {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+  }
+
+  #root {
+    min-height: 100dvh;
   }
 
   h1 {
@@ -126,14 +136,14 @@
     gap: 16px;
   }
 
-  .stack.tight {
-    gap: 8px;
-  }
-
   .row {
     display: flex;
     align-items: center;
     gap: 12px;
+  }
+
+  .tight {
+    gap: 8px;
   }
 
   .row.wrap {

@@ -27,6 +27,14 @@
   background: var(--glass) var(--panel);
 }
 
+.panel > * {
+  flex: none;
+}
+
+.panel h1 {
+  font-size: var(--text-heading);
+}
+
 .panel:has(.pinned) {
   padding-bottom: 0;
 }
@@ -35,9 +43,9 @@
   position: sticky;
   bottom: 0;
   display: grid;
-  gap: 4px;
+  gap: 8px;
   margin: auto calc(-1 * var(--gutter)) 0;
-  padding: 4px var(--gutter) 16px;
+  padding: 12px var(--gutter);
   border-top: var(--edge);
   background: var(--panel);
 }

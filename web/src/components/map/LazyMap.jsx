@@ -1,15 +1,18 @@
-import { lazy, Suspense, useEffect, useState } from "react";
+import { decodePath } from "@payana/common/geo.js";
+import { Suspense, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { apiUrl } from "../../services/apiUrl.js";
 import { ErrorBoundary } from "../layout/ErrorBoundary.jsx";
+import { lazyNamed } from "../lazyNamed.js";
 import styles from "./LazyMap.module.css";
 
-const TripMap = lazy(async () => ({ default: (await import("./TripMap.jsx")).TripMap }));
+const TripMap = lazyNamed("TripMap", () => import("./TripMap.jsx"));
 
-/** A `TripMap` that is fetched only once the page around it has been drawn. */
-export function LazyMap(props) {
+/** A `TripMap` that is fetched only once the page around it has been drawn. It takes a `polyline` or a `path`. */
+export function LazyMap({ polyline, ...props }) {
   const { t } = useTranslation("ui");
   const [drawn, setDrawn] = useState(false);
+  const path = useMemo(() => decodePath(polyline ?? ""), [polyline]);
   useEffect(() => setDrawn(true), []);
 
   return (
@@ -21,6 +24,7 @@ export function LazyMap(props) {
               apiUrl={apiUrl}
               label={t("map.label")}
               zoomLabels={{ in: t("map.zoomIn"), out: t("map.zoomOut") }}
+              path={path}
               {...props}
             />
           )}

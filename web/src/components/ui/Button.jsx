@@ -10,6 +10,7 @@ export function Button({
   variant = "primary",
   tone,
   compact,
+  flush,
   icon: Icon,
   busy,
   onClick,
@@ -22,6 +23,7 @@ export function Button({
       className={`${styles.button} ${styles[variant]}`}
       data-tone={tone}
       data-compact={compact || undefined}
+      data-flush={flush || undefined}
       aria-disabled={busy || undefined}
       onClick={busy ? (event) => event.preventDefault() : onClick}
       {...rest}

@@ -55,6 +55,11 @@
   color: var(--tone);
 }
 
+/* Its words line up with the end of the row that it closes. */
+.quiet[data-flush] {
+  margin: -8px -12px -8px 0;
+}
+
 .icon {
   width: var(--target);
   min-height: var(--target);

@@ -11,3 +11,13 @@
 a.card:hover {
   border-color: color-mix(in srgb, var(--tone) 55%, transparent);
 }
+
+.topic {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+
+.topic h2 {
+  flex: 1 1 7em;
+}

@@ -10,6 +10,7 @@
   background: var(--glass) var(--panel);
   box-shadow: var(--shadow);
   color: var(--text);
+  font-size: var(--text-body);
   animation: rise 0.2s ease-out;
 }
 

@@ -2,10 +2,11 @@ import { ChevronDown } from "lucide-react";
 import { useId } from "react";
 import styles from "./Field.module.css";
 
+export const FieldError = (props) => <small className={styles.error} role="alert" {...props} />;
+
 /** A label above a control and its hint or error under it. `before` and `after` sit inside the frame. */
 export function Field({ as: Control = "input", label, hint, error, before, after, ...control }) {
   const id = useId();
-  const note = error || hint;
   return (
     <div className={styles.field}>
       <label className={styles.label} htmlFor={id}>
@@ -17,18 +18,15 @@ export function Field({ as: Control = "input", label, hint, error, before, after
           id={id}
           className={styles.control}
           aria-invalid={Boolean(error)}
-          aria-describedby={note ? `${id}-note` : undefined}
+          aria-describedby={error || hint ? `${id}-note` : undefined}
           {...control}
         />
         {after}
       </div>
-      {note && (
-        <small
-          id={`${id}-note`}
-          className={error ? styles.error : "muted"}
-          role={error ? "alert" : undefined}
-        >
-          {note}
+      {error && <FieldError id={`${id}-note`}>{error}</FieldError>}
+      {!error && hint && (
+        <small id={`${id}-note`} className="muted">
+          {hint}
         </small>
       )}
     </div>

@@ -1,4 +1,10 @@
-import { Brand } from "../../components/layout/Brand.jsx";
 import { startPage } from "../../startPage.jsx";
+import { SharedTripPage } from "./SharedTripPage.jsx";
 
-startPage(<Brand />, import.meta.glob("../../../../common/text/*/{common,ride,web/ui}.json"));
+// A link copied from a message often brings the sentence's full stop along.
+const [token] = /^[\w-]*/.exec(location.pathname.split("/")[2] ?? "");
+
+startPage(
+  <SharedTripPage token={token} />,
+  import.meta.glob("../../../../common/text/*/{common,ride,web/ui,web/sharedTrip}.json")
+);

@@ -1,0 +1,14 @@
+import { Phone } from "lucide-react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../ui/Button.jsx";
+
+const EMERGENCY_NUMBER = "112";
+
+export function CallPolice() {
+  const { t } = useTranslation("ui");
+  return (
+    <Button as="a" variant="secondary" tone="danger" icon={Phone} href={`tel:${EMERGENCY_NUMBER}`}>
+      {t("callPolice", { number: EMERGENCY_NUMBER })}
+    </Button>
+  );
+}

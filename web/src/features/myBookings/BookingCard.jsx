@@ -1,0 +1,75 @@
+import { formatMoney } from "@payana/common/money.js";
+import { pages } from "@payana/common/pages.js";
+import { rideKindLine, rideTitle } from "@payana/common/rideWords.js";
+import { travelTitle } from "@payana/common/travel.js";
+import { BedDouble, Bus, Plane, TrainFront } from "lucide-react";
+import { useTranslation } from "react-i18next";
+import { Link } from "wouter";
+import { VehicleIcon } from "../../components/ride/VehicleIcon.jsx";
+import { IconDisc } from "../../components/ui/Badge.jsx";
+import { Card } from "../../components/ui/Card.jsx";
+import { useServiceTime } from "../../hooks/useService.js";
+import styles from "./bookings.module.css";
+import { StatusBadge } from "./StatusBadge.jsx";
+
+const modeIcons = { flight: Plane, bus: Bus, train: TrainFront, hotel: BedDouble };
+
+const Summary = ({ booking, icon, title, lines, price, ...card }) => (
+  <Card as="div" className={styles.card} {...card}>
+    {icon}
+    <div className={styles.words}>
+      <strong>{title}</strong>
+      {lines.filter(Boolean).map((line) => (
+        <small key={line} className="muted">
+          {line}
+        </small>
+      ))}
+    </div>
+    <div className={styles.outcome}>
+      <strong className="figure">{formatMoney(price)}</strong>
+      <StatusBadge booking={booking} />
+    </div>
+  </Card>
+);
+
+function RideCard({ booking }) {
+  const { t } = useTranslation("site");
+  const clock = useServiceTime();
+  return (
+    <Summary
+      as={Link}
+      href={pages.ride.replace(":id", booking.id)}
+      booking={booking}
+      icon={<VehicleIcon vehicleClass={booking.vehicleClass} />}
+      title={rideTitle(t, booking)}
+      lines={[`${clock.time(booking.startAt)} · ${rideKindLine(t, booking)}`]}
+      price={booking.finalFare ?? booking.estimateFare}
+    />
+  );
+}
+
+function TicketCard({ booking }) {
+  const { t } = useTranslation("site");
+  const clock = useServiceTime();
+  const { mode, summary, reference, startAt, endAt, status, price } = booking;
+  const course =
+    mode === "hotel"
+      ? t("ticket.checkOut", { day: clock.day(endAt) })
+      : t("ticket.journey", { time: clock.time(startAt), from: summary.from.city, to: summary.to.city });
+  return (
+    <Summary
+      booking={booking}
+      icon={<IconDisc icon={modeIcons[mode]} />}
+      title={travelTitle(summary)}
+      lines={[
+        course,
+        reference && t("ticket.reference", { reference }),
+        t(status === "failed" ? "ticket.notCharged" : "ticket.inApp")
+      ]}
+      price={price}
+    />
+  );
+}
+
+export const BookingCard = ({ booking }) =>
+  booking.kind === "travel" ? <TicketCard booking={booking} /> : <RideCard booking={booking} />;

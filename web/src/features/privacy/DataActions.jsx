@@ -1,0 +1,57 @@
+import { useMutation } from "@tanstack/react-query";
+import { Download } from "lucide-react";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/ui/Button.jsx";
+import { ConfirmDialog } from "../../components/ui/ConfirmDialog.jsx";
+import { showToast } from "../../components/ui/Toast.jsx";
+import { useServiceTime } from "../../hooks/useService.js";
+import { privacy, rider } from "../../services/rider.js";
+import { saveFile } from "../../services/saveFile.js";
+import { askForAccount } from "../account/useAccount.js";
+
+export function DataActions() {
+  const { t } = useTranslation("site");
+  const clock = useServiceTime();
+  const signedIn = Boolean(rider.useToken());
+  const [asking, setAsking] = useState(false);
+  const download = useMutation({
+    mutationFn: privacy.exportData,
+    onSuccess: (data) => saveFile("payana-data.json", JSON.stringify(data, null, 2), "application/json"),
+    onError: ({ message }) => showToast(message, "danger")
+  });
+
+  async function leave() {
+    const { eraseAt } = await privacy.requestDeletion();
+    rider.close();
+    showToast(t("privacy.deleting.done", { day: clock.day(eraseAt) }));
+  }
+
+  if (!signedIn)
+    return (
+      <Button variant="secondary" onClick={() => askForAccount()}>
+        {t("privacy.signIn")}
+      </Button>
+    );
+  return (
+    <div className="stack tight">
+      <Button variant="secondary" icon={Download} busy={download.isPending} onClick={() => download.mutate()}>
+        {t("privacy.download")}
+      </Button>
+      <Button variant="secondary" tone="danger" onClick={() => setAsking(true)}>
+        {t("privacy.deleting.action")}
+      </Button>
+      {asking && (
+        <ConfirmDialog
+          title={t("privacy.deleting.question")}
+          confirmLabel={t("privacy.deleting.confirm")}
+          keepLabel={t("account.keep.action")}
+          onConfirm={leave}
+          onClose={() => setAsking(false)}
+        >
+          {t("privacy.deleting.warning")}
+        </ConfirmDialog>
+      )}
+    </div>
+  );
+}

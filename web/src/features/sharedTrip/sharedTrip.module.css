@@ -1,0 +1,4 @@
+.header {
+  padding: 4px var(--gutter);
+  border-bottom: var(--edge);
+}
