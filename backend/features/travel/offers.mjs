@@ -1,0 +1,70 @@
+import { formatMoney } from "@payana/common/money.js";
+import { isBookableDate } from "@payana/common/travelInputs.js";
+import { InvalidInput, Refusal } from "../../refusal.mjs";
+import { hashToken } from "../../secrets.mjs";
+import { askEveryPartner, askPartner } from "./partners.mjs";
+import { answersSearch, cheapestOfEach, identityOf } from "./results.mjs";
+
+const QUOTE = "travelQuote";
+
+const resultIdOf = (mode, result) => hashToken(identityOf(mode, result)).slice(0, 16);
+
+/** A quote carries what the rider was shown, so a search stores nothing and any process can book it. */
+export function readQuote({ secrets }, quote) {
+  const offer = secrets.readSigned(QUOTE, quote);
+  if (!offer) throw new Refusal(409, "travel:offerGone");
+  return offer;
+}
+
+export async function searchOffers(services, search) {
+  const { clock, secrets, zone } = services;
+  const { mode, rooms } = search;
+  const calendar = { now: clock.now(), dateOf: zone.time().isoDate };
+  const [dateField, party] = mode === "hotel" ? ["checkIn", search.guests] : ["date", search.passengers];
+  if (!isBookableDate(search[dateField], calendar.dateOf(calendar.now))) {
+    throw new InvalidInput(dateField, "input:travelDate");
+  }
+
+  const { rows, partial } = await askEveryPartner(services, mode, async (partner) =>
+    (await partner.search(search))
+      .filter((result) => answersSearch(result, search, calendar))
+      .map((result) => ({ ...result, partnerId: partner.id, partnerName: partner.name }))
+  );
+
+  function withQuotes(result) {
+    const resultId = resultIdOf(mode, result);
+    const offer = { mode, party, rooms, resultId, partnerId: result.partnerId };
+    const quoteFor = ({ id, price }) => secrets.sign(QUOTE, { ...offer, optionId: id, price });
+    const options = result.options.map((option) => ({ ...option, quote: quoteFor(option) }));
+    return { ...result, id: resultId, options };
+  }
+
+  return { results: cheapestOfEach(mode, rows).map(withQuotes), partial };
+}
+
+/** Gives the offer as it stands now, unless it has gone, changed its times or risen in price. */
+export async function checkOffer(services, offer) {
+  const { mode, partnerId, optionId } = offer;
+  const { result, partnerName } = await askPartner(services, partnerId, async (partner) => ({
+    result: await partner.price(mode, optionId),
+    partnerName: partner.name
+  }));
+  const option = result?.options.find(({ id }) => id === optionId);
+  const salesEnd = mode === "hotel" ? result?.endAt : result?.startAt;
+  if (!option || resultIdOf(mode, result) !== offer.resultId || salesEnd <= services.clock.now()) {
+    throw new Refusal(409, "travel:offerGone");
+  }
+
+  const { price } = option;
+  if (price > offer.price) {
+    const quote = services.secrets.sign(QUOTE, { ...offer, price });
+    throw new Refusal(409, "travel:priceRose", {
+      price,
+      quote,
+      was: formatMoney(offer.price),
+      now: formatMoney(price)
+    });
+  }
+  const { options, ...facts } = result;
+  return { ...facts, option, partnerName };
+}
