@@ -1,6 +1,1 @@
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
-
-export default function Route() {
-  return <Screen title={useTranslation().t("appName")} />;
-}
+export { SignInScreen as default } from "@/screens/sign-in/sign-in-screen";

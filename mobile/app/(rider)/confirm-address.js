@@ -1,0 +1,1 @@
+export { ConfirmAddressScreen as default } from "@/screens/sign-in/confirm-address-screen";

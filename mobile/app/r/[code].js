@@ -1,0 +1,1 @@
+export { InvitationLink as default } from "@/screens/sign-in/invitation-link";
