@@ -1,5 +1,5 @@
 import { setTimeout as pause } from "node:timers/promises";
-import { runExpo } from "./expo.mjs";
+import { runExpo } from "./runExpo.mjs";
 
 async function waitForBundle(url, signal) {
   let page;

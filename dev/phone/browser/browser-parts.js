@@ -1,6 +1,10 @@
+import { i18n } from "@/text/i18n";
 import { BrowserDateTimePicker } from "./browser-date-time-picker";
 import { browserShare } from "./browser-share";
 import { LeafletMap } from "./leaflet-map";
+
+// Screenshots show each screen in every language through this.
+globalThis.payanaText = i18n;
 
 const Frame = ({ url, title }) => <iframe src={url} title={title} style={{ flex: 1, border: 0 }} />;
 

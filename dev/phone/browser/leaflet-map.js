@@ -1,23 +1,12 @@
 import "leaflet/dist/leaflet.css";
-import { mapLayerOptions } from "@payana/common/mapStyle.js";
+import { StreetTiles } from "@payana/web/src/components/map/StreetTiles.jsx";
 import { divIcon, latLngBounds } from "leaflet";
-import * as protomaps from "protomaps-leaflet";
 import { useEffect, useMemo, useRef } from "react";
 import { createPortal } from "react-dom";
-import { MapContainer, Marker, Polyline, useMap, useMapEvents } from "react-leaflet";
+import { MapContainer, Marker, Polyline, useMapEvents } from "react-leaflet";
 import { MARKER_SIZE, routeStrokes } from "@/components/map-markers";
 import { mapColors } from "@/design/tokens";
 import { useParts } from "@/device/parts";
-
-function Streets() {
-  const map = useMap();
-  const { apiUrl } = useParts();
-  useEffect(() => {
-    const layer = protomaps.leafletLayer(mapLayerOptions(apiUrl, protomaps)).addTo(map);
-    return () => layer.remove();
-  }, [map, apiUrl]);
-  return null;
-}
 
 function Camera({ camera, onDragEnd }) {
   const { padding } = camera;
@@ -78,6 +67,7 @@ function Pin({ point, heading = 0, picture }) {
 }
 
 export function LeafletMap({ camera, route, renderMarkers, onDragEnd }) {
+  const { apiUrl } = useParts();
   return (
     <MapContainer
       center={camera.centre ?? camera.fit[0]}
@@ -93,7 +83,7 @@ export function LeafletMap({ camera, route, renderMarkers, onDragEnd }) {
       style={{ flex: 1, zIndex: 0, background: mapColors.land }}
     >
       <Camera camera={camera} onDragEnd={onDragEnd} />
-      <Streets />
+      <StreetTiles apiUrl={apiUrl} />
       {route &&
         routeStrokes.map(({ color, width }) => (
           <Polyline key={width} positions={route} color={color} weight={width} interactive={false} />

@@ -1,0 +1,25 @@
+import { defineConfig } from "@playwright/test";
+import { launchOptions } from "./test/browser/support/chromium.mjs";
+
+export default defineConfig({
+  testDir: "test/browser",
+  testMatch: "*.spec.mjs",
+  globalSetup: "./test/browser/support/build.mjs",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: process.env.SHOTS_DIR ? 600_000 : 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    launchOptions: launchOptions(),
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    locale: "en-IN",
+    // Not the service's zone, so that a time shown in the device's own zone fails its test.
+    timezoneId: "America/New_York",
+    permissions: ["clipboard-read", "clipboard-write"],
+    contextOptions: { reducedMotion: "reduce" },
+    screenshot: "only-on-failure"
+  }
+});
