@@ -45,10 +45,16 @@ export async function saveBankAccount(services, tx, userId, details) {
 
 export async function readAccountNumber({ secrets }, tx, id) {
   const { details } = stillUnchecked(await findUnchecked(tx, id));
-  return secrets.unseal(details).accountNumber;
+  return { accountNumber: secrets.unseal(details).accountNumber };
 }
 
-/** Records what the bank said: `{status: "verified", nameAtBank}` or `{status: "rejected", reason}`. */
-export async function recordCheck(services, tx, id, outcome) {
+async function recordCheck(services, tx, id, outcome) {
   await announceStatus(services, tx, stillUnchecked(await updateUnchecked(tx, id, outcome)));
+  return {};
 }
+
+export const verifyAccount = (services, tx, id, { nameAtBank }) =>
+  recordCheck(services, tx, id, { status: "verified", nameAtBank });
+
+export const rejectAccount = (services, tx, id, { reason }) =>
+  recordCheck(services, tx, id, { status: "rejected", reason });

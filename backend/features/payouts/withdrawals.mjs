@@ -8,7 +8,7 @@ import { lockWallet, lockWalletOf } from "../referrals/ledgerQueries.mjs";
 import { holdReferrals, markReferralsPaid, releaseReferrals } from "../referrals/queries.mjs";
 import { announce } from "./announce.mjs";
 import { findBankAccountOf } from "./bankAccountQueries.mjs";
-import { maskedDetails } from "./schemas.mjs";
+import { maskedDetails, withdrawalView } from "./schemas.mjs";
 import { insertWithdrawal, lockWithdrawal, updateWithdrawal } from "./withdrawalQueries.mjs";
 
 const REFERENCE_LENGTH = 10;
@@ -59,7 +59,8 @@ async function settle(services, tx, { id, userId, amount, payee }, { status, ...
   await announce(services, tx, userId, `payouts:${status}`, values);
   // An erased rider's bank details were kept only for this moment.
   const kept = userId ? note : { payee: null };
-  return updateWithdrawal(tx, id, { ...kept, status, settledAt: services.clock.now() });
+  const settled = await updateWithdrawal(tx, id, { ...kept, status, settledAt: services.clock.now() });
+  return withdrawalView(services, settled);
 }
 
 export async function markPaid(services, tx, id, { bankReference }) {

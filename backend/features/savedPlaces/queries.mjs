@@ -23,6 +23,6 @@ export const deleteSavedPlace = (db, { id, userId }) =>
 export async function listLatestDestinations(db, userId) {
   const rides = await db.rows(sql`
     select destination from rides where user_id = ${userId} and destination is not null
-    order by created_at desc limit 40`);
+    order by start_at desc limit 40`);
   return rides.map((ride) => ride.destination);
 }
