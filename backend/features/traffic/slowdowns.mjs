@@ -7,16 +7,16 @@ const TRIPS_TO_MATCH_START = 10;
 
 // prettier-ignore
 const WEEKDAY = [
-  1.1, 1.03, 1, 1, 1, 1.05, 1.2, 1.55, 1.85, 2.05, 2.15, 2,
-  1.85, 1.78, 1.75, 1.85, 1.95, 2.1, 2.25, 2.1, 1.82, 1.6, 1.38, 1.2
+  1.1, 1.05, 1, 1, 1, 1.05, 1.2, 1.6, 1.95, 2.15, 2.25, 2.1,
+  1.95, 1.85, 1.8, 1.95, 2.05, 2.2, 2.4, 2.2, 1.9, 1.65, 1.4, 1.2
 ];
 // prettier-ignore
 const WEEKEND = [
-  1.13, 1.06, 1.02, 1, 1, 1.04, 1.13, 1.25, 1.33, 1.4, 1.52, 1.6,
-  1.75, 1.7, 1.68, 1.76, 1.8, 1.84, 1.96, 1.93, 1.74, 1.56, 1.4, 1.2
+  1.15, 1.05, 1, 1, 1, 1.05, 1.15, 1.3, 1.35, 1.45, 1.55, 1.65,
+  1.8, 1.75, 1.75, 1.85, 1.9, 1.9, 2.05, 2, 1.8, 1.6, 1.45, 1.2
 ];
 
-/** How many times longer a city road takes than when empty, for each hour from Monday 00:00. */
+/** How many times longer a main road in a city takes than when empty, for each hour from Monday 00:00. */
 export const STARTING_SLOWDOWNS = [...Array(5).fill(WEEKDAY), WEEKEND, WEEKEND].flat();
 
 /** Hours since Monday 00:00 on the service's clock, with their fraction. */

@@ -4,8 +4,18 @@ import { slowdownAt } from "./slowdowns.mjs";
 const CITY_REACH_METRES = 5000;
 const SUBURB_REACH_METRES = 10_000;
 const STEP_METRES = 500;
-const SHARE_OF_CONGESTION = { city: 1, suburb: 0.7, country: 0 };
-const MOTORWAY_SHARE = 0.3;
+
+// How much of the hour's congestion a road gets. Jams gather on a town's main roads.
+const AREA_SHARES = { city: 1, suburb: 0.8, country: 0 };
+const CLASS_SHARES = {
+  motorway: 0.3,
+  trunk: 1,
+  primary: 1,
+  secondary: 0.9,
+  tertiary: 0.6,
+  street: 0.3,
+  lane: 0
+};
 
 // Trips begin and end in towns, even where the map shows too few streets to say so.
 function areaOf({ area, roadClass }, metresFromEnd) {
@@ -23,7 +33,7 @@ export function travelSeconds({ metres, stretches }, startHour, slowdowns) {
       const step = Math.min(left, STEP_METRES);
       const middle = driven + step / 2;
       const area = areaOf(stretch, Math.min(middle, metres - middle));
-      const share = SHARE_OF_CONGESTION[area] * (stretch.roadClass === "motorway" ? MOTORWAY_SHARE : 1);
+      const share = AREA_SHARES[area] * CLASS_SHARES[stretch.roadClass];
       const slowdown = 1 + (slowdownAt(slowdowns, startHour + hours) - 1) * share;
       hours += (step / 1000 / FREE_SPEEDS[area][stretch.roadClass]) * slowdown;
       driven += step;
