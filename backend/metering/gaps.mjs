@@ -1,19 +1,54 @@
-import { decodePath, metresBetween } from "@payana/common/geo.js";
+import { decodePath, headingBetween, metresBetween } from "@payana/common/geo.js";
 import { secondsApart } from "./motion.mjs";
 
 const GAP_SECONDS = 45;
 const GAP_METRES = 250;
+const MOST_GAPS = 100;
+const SURE_STRAIGHT_METRES = 2000;
+const SAME_HEADING_DEGREES = 8;
+const HEADING_METRES = 5;
 const LONGEST_DETOUR = 1.6;
 const FAST_METRES_PER_SECOND = 33;
+const OFF_ROAD_METRES = 80;
 
-export const isGap = (from, to) =>
-  secondsApart(from, to) > GAP_SECONDS && metresBetween(from, to) > GAP_METRES;
+/** Whether the car was pointing straight across the gap on both sides of it. */
+function wentStraight(before, from, to, after) {
+  const across = headingBetween(from, to);
+  const isAlong = ([a, b]) =>
+    metresBetween(a, b) > HEADING_METRES &&
+    Math.abs(((headingBetween(a, b) - across + 540) % 360) - 180) <= SAME_HEADING_DEGREES;
+  const sides = [before && [before, from], after && [to, after]].filter(Boolean);
+  return sides.length > 0 && sides.every(isAlong);
+}
 
-/** What the road adds to the straight line across a gap. Nothing, unless the route is believable. */
-export async function bridgeGap(router, from, to) {
-  const straight = metresBetween(from, to);
+function longestGaps(steps) {
+  const gaps = steps.flatMap(({ previous: from, fix: to }, index) => {
+    if (!from || secondsApart(from, to) <= GAP_SECONDS) return [];
+    const straight = metresBetween(from, to);
+    const isPlain =
+      straight < SURE_STRAIGHT_METRES &&
+      wentStraight(steps[index - 1]?.previous, from, to, steps[index + 1]?.fix);
+    return straight <= GAP_METRES || isPlain ? [] : [{ index, from, to, straight }];
+  });
+  return gaps.sort((a, b) => b.straight - a.straight).slice(0, MOST_GAPS);
+}
+
+async function bridge(router, { from, to, straight }) {
+  // A trip must be billable off the map too, and there the straight line stands.
   const route = await router.route([from, to], { at: new Date(from.at), live: true }).catch(() => null);
   const longest = Math.min(LONGEST_DETOUR * straight, FAST_METRES_PER_SECOND * secondsApart(from, to));
-  if (!route || route.metres > longest || route.metres < straight + 1) return { extraMetres: 0, path: [] };
-  return { extraMetres: route.metres - straight, path: decodePath(route.polyline) };
+  if (!route || route.metres > longest || route.metres < straight + 1) return null;
+  const path = decodePath(route.polyline);
+  const offRoad = Math.max(metresBetween(from, path[0]), metresBetween(to, path.at(-1)));
+  return offRoad > OFF_ROAD_METRES ? null : { extraMetres: route.metres - straight, path };
+}
+
+/** What a believable road adds to the straight line across each gap, by the index of the step that ends it. */
+export async function bridgeGaps(router, steps) {
+  const bridges = new Map();
+  for (const gap of longestGaps(steps)) {
+    const road = await bridge(router, gap);
+    if (road) bridges.set(gap.index, road);
+  }
+  return bridges;
 }

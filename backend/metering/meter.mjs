@@ -1,5 +1,5 @@
 import { metresBetween } from "@payana/common/geo.js";
-import { bridgeGap, isGap } from "./gaps.mjs";
+import { bridgeGaps } from "./gaps.mjs";
 import { emptyMeter, isUsable, readMeter, stepMeter } from "./step.mjs";
 
 const PATH_STEP_METRES = 30;
@@ -22,26 +22,19 @@ function thinned(points) {
 
 /** Meters a whole trip, whatever order its fixes came in. `firstAt` and `lastAt` are null without good fixes. */
 export async function meterTrace(fixes, { router } = {}) {
-  const good = [];
-  const watcher = (fix, previous) => good.push({ fix, previous });
+  const trusted = [];
+  const watcher = (fix, previous) => trusted.push({ fix, previous });
   const inOrder = fixes.filter(isUsable).sort((a, b) => a.at - b.at || a.lat - b.lat || a.lng - b.lng);
   const meter = inOrder.reduce((next, fix) => stepMeter(next, fix, watcher), emptyMeter());
-  let metres = readMeter(meter, watcher);
+  const measured = readMeter(meter, watcher);
 
-  const pieces = [];
-  for (const { fix, previous } of good) {
-    if (router && previous && isGap(previous, fix)) {
-      const { extraMetres, path } = await bridgeGap(router, previous, fix);
-      metres += extraMetres;
-      pieces.push(path);
-    }
-    pieces.push(fix);
-  }
+  const steps = trusted.filter(({ previous }, index) => previous || trusted[index + 1]?.previous);
+  const bridges = router ? await bridgeGaps(router, steps) : new Map();
   return {
-    metres: Math.round(metres),
-    path: thinned(pieces.flat()),
-    goodFixes: good.length,
-    firstAt: good[0]?.fix.at ?? null,
-    lastAt: good.at(-1)?.fix.at ?? null
+    metres: Math.round([...bridges.values()].reduce((sum, { extraMetres }) => sum + extraMetres, measured)),
+    path: thinned(steps.flatMap(({ fix }, index) => [...(bridges.get(index)?.path ?? []), fix])),
+    goodFixes: steps.length,
+    firstAt: steps[0]?.fix.at ?? null,
+    lastAt: steps.at(-1)?.fix.at ?? null
   };
 }
