@@ -1,6 +1,6 @@
 import { least } from "d3-array";
+import { FARTHEST_ROAD_METRES } from "../routing/findRoad.mjs";
 
-const SERVED_METRES = 2000;
 const AT_PLACE_METRES = 15;
 const ON_ROAD_METRES = 45;
 const NEAR_METRES = 400;
@@ -12,7 +12,7 @@ const AREAS = ["town", "locality"];
  * or else of something near, or null. Gives null for a point with no road around it.
  */
 export function namePin({ places, roads }, at) {
-  const roadsAround = roads.nearest({ at, metres: SERVED_METRES, most: 8 });
+  const roadsAround = roads.nearest({ at, metres: FARTHEST_ROAD_METRES, most: 8 });
   if (!roadsAround.length) return null;
 
   const around = places.nearest({ at, metres: LOCALITY_METRES, most: 60 });

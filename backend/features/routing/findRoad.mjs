@@ -1,7 +1,7 @@
 import { FREE_SPEEDS, roadWithSpeed } from "../traffic/roads.mjs";
 import { actorFor } from "./valhalla.mjs";
 
-const FARTHEST_ROAD_METRES = 1000;
+export const FARTHEST_ROAD_METRES = 1000;
 const ROAD_WIDTH_METRES = 35;
 const KMH_PER_MS = 3.6;
 const NO_WAY_CODES = new Set([154, 170, 171, 442, 443]);

@@ -2,7 +2,7 @@ import { metresBetween } from "@payana/common/geo.js";
 import { greatest, least, median, rollup } from "d3-array";
 import { gatherPlaces } from "../../places/build/gatherPlaces.mjs";
 import { indexNames } from "../../places/build/indexNames.mjs";
-import { kindOf } from "../../places/build/kinds.mjs";
+import { kindOf } from "../../places/kinds.mjs";
 import { sampleRoads } from "../../places/build/sampleRoads.mjs";
 import { writeGazetteer } from "../../places/gazetteer.mjs";
 import { buildGraph } from "../../routing/buildGraph.mjs";

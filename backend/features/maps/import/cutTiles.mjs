@@ -10,8 +10,8 @@ import { boundsOf, pointsOf } from "./shapes.mjs";
 // Each tile at a band's first zoom is cut by itself, so memory does not hold every tile of the map.
 const ZOOM_BANDS = [
   [0, 7],
-  [8, 10],
-  [11, MAX_TILE_ZOOM]
+  [8, 11],
+  [12, MAX_TILE_ZOOM]
 ];
 const EXTENT = 4096;
 const BUFFER = 64;

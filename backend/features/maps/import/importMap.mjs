@@ -36,9 +36,10 @@ export async function importMap({ config, pbfFile, onProgress }) {
       const home = `db-${encodeURIComponent(await databaseName(tx))}`;
       const folder = `${home}/map-${randomReadable(12)}`;
       const dir = path.resolve(config.mapDir, folder);
-      await mkdir(dir, { recursive: true }).catch((cause) => {
+      await mkdir(path.dirname(dir), { recursive: true }).catch((cause) => {
         throw new Error(`MAP_DIR (${config.mapDir}) cannot be written to (${cause.code}).`, { cause });
       });
+      await removeUnused(tx, config.mapDir, home);
       const map = await buildMap({ pbfFile, dir, onProgress }).catch(async (error) => {
         await remove(dir);
         throw error;

@@ -46,8 +46,13 @@ function createPositions(outlines) {
     },
     // A way that leaves the extract names nodes that the file lacks.
     coordsOf(ring) {
-      const known = ring.map((id) => bisectLeft(ids, id) * 2).filter((at) => !Number.isNaN(positions[at]));
-      return Array.from({ length: known.length * 2 }, (_, at) => positions[known[at >> 1] + (at & 1)]);
+      const coords = [];
+      for (const id of ring) {
+        const at = bisectLeft(ids, id) * 2;
+        if (!Number.isNaN(positions[at])) coords.push(positions[at], positions[at + 1]);
+      }
+      // A copy has none of the spare room that a growing list keeps.
+      return coords.slice();
     }
   };
 }

@@ -6,7 +6,7 @@ import { outlineOf, soundOf, wordsOf } from "../words/words.mjs";
 const bits = (first, count) => (((1 << count) - 1) << first) & ((1 << MOST_WORDS) - 1);
 
 /** Each term that finds a name, with a bit for each of the name's words that it stands for. */
-function* termsOf(words, kindWords) {
+function* termsOf(words, { category, kindWords }) {
   let initials = "";
   for (const [at, word] of words.entries()) {
     yield [word, bits(at, 1)];
@@ -16,6 +16,13 @@ function* termsOf(words, kindWords) {
     if (/^[a-z]{2,6}$/.test(initials)) yield [INITIALS + initials, bits(0, at + 1)];
   }
   if (words.length > 2) yield [words.slice(0, 3).join(""), bits(0, 3)];
+  // Localities are also cut short by syllable: T Nagar for Thyagaraya Nagar, RR Nagar for Rajarajeshwari Nagar.
+  if (category === "locality" && words.length === 2) {
+    const [[first, ...rest], last] = words;
+    for (const letter of new Set(["", ...rest.filter((each) => !"aeiou".includes(each))])) {
+      yield [INITIALS + first + letter + last, bits(0, 2)];
+    }
+  }
   for (const word of kindWords) yield [word, 0];
 }
 
@@ -54,7 +61,7 @@ export function indexNames(places) {
   names.forEach(({ place, words }, name) => {
     const { kindWords } = places[place];
     for (const word of new Set([...words, ...kindWords])) uses.set(word, (uses.get(word) ?? 0) + 1);
-    for (const [term, wordBits] of termsOf(words, kindWords)) {
+    for (const [term, wordBits] of termsOf(words, places[place])) {
       const posting = name * 2 ** MOST_WORDS + wordBits;
       if (!lists.get(term)?.push(posting)) lists.set(term, [posting]);
     }

@@ -1,9 +1,10 @@
 import { metresBetween, METRES_PER_DEGREE } from "@payana/common/geo.js";
-import { group, least } from "d3-array";
+import { group, groups, least } from "d3-array";
 import Flatbush from "flatbush";
 import { boundsOf, metresAcross, middleOf, pointsOf } from "../../maps/import/shapes.mjs";
+import { inIndianScript } from "../words/latin.mjs";
 import { nameKey, wordsOf } from "../words/words.mjs";
-import { fameOf, kindOf, labelOf, namesOf } from "./kinds.mjs";
+import { fameOf, kindOf, labelOf, namesOf } from "../kinds.mjs";
 
 const SAME_PLACE_METRES = { town: 3000, locality: 1200, airport: 1500, road: 200 };
 const SAME_SPOT_METRES = 300;
@@ -39,9 +40,23 @@ function* clusters(namesakes) {
   }
 }
 
+/** What one stretch of a road is also called, or the bus stop outside a park, does not name the whole. */
+function sharedNames(members) {
+  const { category } = members[0].kind;
+  const names = members.flatMap(({ shape, kind }) =>
+    [...new Set(namesOf(shape.tags))].filter(
+      (name) => kind.category !== "bus" || category === "bus" || inIndianScript(name)
+    )
+  );
+  if (category !== "road") return names;
+  return groups(names, (name) => name).flatMap(([name, uses]) =>
+    uses.length > members.length / 2 ? name : []
+  );
+}
+
 function merge(members) {
   const [{ shape, kind, label, bounds }] = members;
-  const names = new Set([label, ...members.flatMap((member) => namesOf(member.shape.tags, member.kind))]);
+  const names = new Set([label, ...sharedNames(members)]);
   const place = {
     label,
     category: kind.category,

@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE } from "@payana/common/geo.js";
 import { pointsAlong, pointsOf } from "../../maps/import/shapes.mjs";
-import { kindOf, labelOf } from "./kinds.mjs";
+import { kindOf, labelOf } from "../kinds.mjs";
 
 // A named road must be told from the next street. Any other only shows that the area is served.
 const NAMED_STEP_METRES = 40;

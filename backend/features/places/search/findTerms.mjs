@@ -87,7 +87,11 @@ export function findTerms(names, piece) {
   const offer = (id, quality) => id >= 0 && quality > (found.get(id) ?? 0) && found.set(id, quality);
 
   offer(termId(names, text), 1);
-  if (count === 1) offer(termId(names, INITIALS + text), text.length > 2 ? 0.86 : 0.8);
+  // The last few letters typed are more often the start of a word than initials.
+  offer(
+    termId(names, INITIALS + text),
+    isLast && count === 1 ? Math.min(0.86, 0.56 + 0.08 * text.length) : 0.88
+  );
   for (const letters of initials) {
     offer(termId(names, letters), 0.92);
     offer(termId(names, INITIALS + letters), 0.8);
@@ -103,7 +107,8 @@ export function findTerms(names, piece) {
       ? [bisectLeft(names.terms, "a"), names.terms.length]
       : startingWith(names, text[0]);
     if (text.length > 3) findMistyped(names, piece, range, offer);
-    if (isUnknown && isLast && text.length > 4) findMistypedStarts(names, piece, offer);
+    if (count === 1 && isLast && text.length > 4 && termId(names, text) < 0)
+      findMistypedStarts(names, piece, offer);
   }
 
   for (const [id, quality] of [...found]) {

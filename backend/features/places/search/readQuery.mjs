@@ -1,10 +1,12 @@
 import { max, sum } from "d3-array";
+import { categoriesCalled } from "../kinds.mjs";
 import { inIndianScript } from "../words/latin.mjs";
+import { synonyms } from "../words/synonyms.mjs";
 import { speltInitials, wordsOf } from "../words/words.mjs";
 import { findTerms } from "./findTerms.mjs";
 import { wordWeight } from "./terms.mjs";
 
-export const MOST_TYPED_WORDS = 12;
+const MOST_TYPED_WORDS = 12;
 const MOST_JOINED = 3;
 // What follows a comma usually says where the place is, not what it is called.
 const AFTER_COMMA = 0.5;
@@ -40,6 +42,7 @@ function* piecesOf(words) {
 /**
  * Gives each typed word's `weights`, which add up to 1, and the `pieces` `{first, count, terms}` to look for.
  * Neighbouring words are also tried run together, since "Indira Nagar" is "Indiranagar".
+ * `categories` has the weight of the word that asks for each.
  */
 export function readQuery(names, query) {
   const words = query
@@ -64,5 +67,12 @@ export function readQuery(names, query) {
       return weight * words[at].stress;
     });
   const total = sum(weights);
-  return { pieces, weights: weights.map((weight) => weight / total) };
+  const categories = new Map(
+    words.flatMap(({ text }, at) =>
+      [text, ...(synonyms.get(text) ?? [])]
+        .flatMap(categoriesCalled)
+        .map((category) => [category, weights[at] / total])
+    )
+  );
+  return { pieces, categories, weights: weights.map((weight) => weight / total) };
 }

@@ -11,8 +11,9 @@ const LEAST_FIT = 0.45;
 const LEAST_OWN_FIT = 0.15;
 // A result that fits this much worse than the best is noise.
 const FIT_SPREAD = 0.3;
+const SAME_PLACE_METRES = 700;
 const IN_THE_AREA = 0.92;
-const WORTH = { fit: 4, coverage: 1, fame: 1.4, label: 0.08, distance: 0.25 };
+const WORTH = { fit: 4, coverage: 1, fame: 1.4, category: 0.9, label: 0.3, distance: 0.25 };
 
 /** Keeps the entries with the highest scores, best first. */
 function createShortlist(size) {
@@ -55,14 +56,22 @@ function fitWithin(areas, { places }, matches, { id, slot }) {
   return qualities.reduce((fit, quality, word) => fit + quality * matches.weights[word], 0);
 }
 
-function rank(gazetteer, matches, near) {
+function rank(gazetteer, query, near) {
   const { names, places } = gazetteer;
-  const { weights } = matches;
+  const { weights, categories } = query;
+  const matches = matchNames(names, query);
   // People go a long way to a well-known place, and any distance to a town.
   function remoteness(id) {
     const km = metresBetween(near, places.point(id)) / 1000;
     const felt = places.category(id) === "town" ? Math.log1p(km) : km;
     return WORTH.distance * Math.log1p(felt / 3) * (1.3 - places.fame(id));
+  }
+  function standingOf(id, name) {
+    const category = places.category(id);
+    const isOtherName = names.placeOfName[name - 1] === id;
+    // A road's other names mostly tell where it leads.
+    const doubt = isOtherName ? WORTH.label * (category === "road" ? 2 : 1) : 0;
+    return WORTH.fame * places.fame(id) + WORTH.category * (categories.get(category) ?? 0) - doubt;
   }
   const areas = weights.length > 1 ? findAreas(gazetteer, matches, remoteness) : [];
   const fromAreas = weights.map(
@@ -75,9 +84,7 @@ function rank(gazetteer, matches, near) {
     const fitAtMost = matches.fit(slot, fromAreas);
     if (ownFit < LEAST_OWN_FIT || fitAtMost < LEAST_FIT) return;
     const id = names.placeOfName[name];
-    const isLabel = names.placeOfName[name - 1] !== id;
-    const standing =
-      WORTH.coverage * matches.coverage(slot) + WORTH.fame * places.fame(id) + WORTH.label * isLabel;
+    const standing = WORTH.coverage * matches.coverage(slot) + standingOf(id, name);
     if (!best.wants(WORTH.fit * fitAtMost + standing)) return;
     const fit = fitAtMost > ownFit ? fitWithin(areas, gazetteer, matches, { id, slot }) : ownFit;
     const score = WORTH.fit * fit + standing - remoteness(id);
@@ -86,17 +93,19 @@ function rank(gazetteer, matches, near) {
   return best.entries.filter(({ fit }) => fit > best.entries[0].fit - FIT_SPREAD);
 }
 
+// A rider could not tell two such rows apart.
+const lookAlike = (a, b) =>
+  (a.locality === b.locality || metresBetween(a, b) < SAME_PLACE_METRES) &&
+  nameKey(wordsOf(a.label)) === nameKey(wordsOf(b.label));
+
 /** The places that the typed text most likely means, for someone at `near`. */
 export function searchPlaces(gazetteer, text, near) {
-  const { names, places } = gazetteer;
-  const results = new Map();
-  for (const { id } of rank(gazetteer, matchNames(names, readQuery(names, text)), near)) {
-    const [label, locality] = [places.label(id), places.locality(id)];
-    // A rider could not tell two such rows apart.
-    const key = `${nameKey(wordsOf(label))} ${locality}`;
-    if (!results.has(key))
-      results.set(key, { label, locality, category: places.category(id), ...places.point(id) });
-    if (results.size === MOST_RESULTS) break;
+  const { label, locality, category, point } = gazetteer.places;
+  const results = [];
+  for (const { id } of rank(gazetteer, readQuery(gazetteer.names, text), near)) {
+    const place = { label: label(id), locality: locality(id), category: category(id), ...point(id) };
+    if (!results.some((other) => lookAlike(place, other))) results.push(place);
+    if (results.length === MOST_RESULTS) break;
   }
-  return [...results.values()];
+  return results;
 }

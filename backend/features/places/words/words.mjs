@@ -1,9 +1,10 @@
 import { toLatin } from "./latin.mjs";
 
-/** "St. John's, 5th Cross, M.G. Road" gives st, johns, 5, cross, mg, road. */
+/** "St. John's, 5th Cross, M.G. Road" gives saint, johns, 5, cross, mg, road. */
 export const wordsOf = (text) =>
   toLatin(text)
     .replace(/['’`]/g, "")
+    .replace(/^\W*st\b(?=\W+\w)/, "saint")
     .replace(/&/g, " and ")
     .replace(/(?<=\d) ?(st|nd|rd|th)(\b|(?=main|cross|block|phase|stage))/g, " ")
     .replace(/(?<=\b[a-z])[. ]+(?=[a-z]\b)/g, "")

@@ -1,5 +1,5 @@
 // What OpenStreetMap's tags mean to a rider. The first row that fits gives the category, the fame
-// from 0 to 1, and words that find the place though its name lacks them.
+// from 0 to 1, words that find the place though its name lacks them, and a title for its label.
 const KINDS = [
   ["place=city", "town", 0.95],
   ["place=town", "town", 0.8],
@@ -8,10 +8,10 @@ const KINDS = [
   ["place=neighbourhood|hamlet|locality", "locality", 0.38],
   ["aeroway=aerodrome", "airport", 0.55, "airport havai adda vimana nildana"],
   ["aeroway=terminal", "airport", 0.55, "airport terminal"],
-  ["station=subway|light_rail|monorail", "metro", 0.52, "metro station"],
-  ["railway=station|halt", "train", 0.56, "railway station"],
+  ["station=subway|light_rail|monorail", "metro", 0.52, "metro station", "Metro Station"],
+  ["railway=station|halt", "train", 0.56, "railway station", "Railway Station"],
   ["railway=subway_entrance", "metro", 0.05],
-  ["amenity=bus_station", "bus", 0.52, "bus station stop terminal"],
+  ["amenity=bus_station", "bus", 0.52, "bus station stop terminal", "Bus Station"],
   ["highway=bus_stop", "bus", 0.25, "bus stop"],
   ["highway=motorway|trunk|primary", "road", 0.48],
   ["highway=secondary|pedestrian", "road", 0.38],
@@ -44,32 +44,39 @@ const KINDS = [
   ["shop=.+", "shopping", 0.1],
   ["landuse=retail", "shopping", 0.28],
   ["power=.+", "other", 0.02],
+  ["name=.*(Tech|Technology|Business|IT) ?([Pp]ark|Village)", "office", 0.48, "office"],
   ["landuse=commercial|industrial", "office", 0.3, "office"],
   ["office=.+", "office", 0.2, "office"],
   ["landuse=residential", "home", 0.22, "apartments"],
   ["building=apartments|residential|house", "home", 0.18, "apartments"],
-  ...[
-    "amenity",
-    "tourism",
-    "leisure",
-    "building",
-    "healthcare",
-    "craft",
-    "man_made",
-    "landuse",
-    "barrier"
-  ].map((key) => [`${key}=.+`, "other", 0.14]),
   ["bus=yes", "bus", 0.2, "bus stop"]
-].map(([rule, category, fame, words = ""]) => {
+].map(([rule, category, fame, words = "", title]) => {
   const [key, values] = rule.split("=");
-  return { key, values: new RegExp(`^(${values})$`), category, fame, words: words.match(/\w+/g) ?? [] };
+  return {
+    key,
+    values: new RegExp(`^(${values})$`),
+    category,
+    fame,
+    title,
+    words: words.match(/\w+/g) ?? []
+  };
 });
 
 const NAME_TAG =
   /^((alt|old|short|official|int|loc)_name|name(:(en|hi|kn|ta|te|ml|mr|bn|gu|pa|or|as|ur))?|brand|iata)$/;
 // Leaves room for "Near …" and a locality within the length of a booking's label.
 const LONGEST_LABEL = 120;
-const STATIONS = { metro: "Metro Station", train: "Railway Station" };
+// Parts of something else, such as a platform or a border.
+const NOT_A_PLACE = [
+  "public_transport",
+  "railway",
+  "highway",
+  "boundary",
+  "waterway",
+  "aeroway",
+  "construction"
+];
+const ANY_OTHER = { category: "other", fame: 0.14, words: [] };
 
 const nameOf = (tags) =>
   (tags["name:en"] ?? tags.name)
@@ -77,19 +84,28 @@ const nameOf = (tags) =>
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
 
-export const kindOf = (tags) =>
-  nameOf(tags) && KINDS.find(({ key, values }) => key in tags && values.test(tags[key]));
+export function kindOf(tags) {
+  if (!nameOf(tags)) return null;
+  const kind = KINDS.find(({ key, values }) => key in tags && values.test(tags[key]));
+  return kind ?? (NOT_A_PLACE.some((key) => key in tags) ? null : ANY_OTHER);
+}
+
+/** The categories that someone who types "hospital" or "metro" is after. */
+export const categoriesCalled = (word) =>
+  KINDS.filter(({ category, words }) => category !== "other" && (words[0] === word || category === word)).map(
+    ({ category }) => category
+  );
 
 /** Stations are mapped under the bare name of their locality, which would not do on a booking. */
-export function labelOf(tags, { category }) {
+export function labelOf(tags, { title }) {
   const name = nameOf(tags).slice(0, LONGEST_LABEL).toWellFormed();
-  return category in STATIONS && !/station|metro/i.test(name) ? `${name} ${STATIONS[category]}` : name;
+  return title && !/station|metro|\bbus|stand|termin|depot|ttmc/i.test(name) ? `${name} ${title}` : name;
 }
 
 /** A bus stop's `loc_name` is often that of the whole area. */
-export const namesOf = (tags, { category }) =>
+export const namesOf = (tags) =>
   Object.keys(tags)
-    .filter((key) => NAME_TAG.test(key) && !(category === "bus" && key === "loc_name"))
+    .filter((key) => NAME_TAG.test(key) && !(key === "loc_name" && (tags.bus || tags.highway === "bus_stop")))
     .flatMap((key) => tags[key].split(";"));
 
 /** Mappers link, translate and outline the places that people know. */
