@@ -60,3 +60,9 @@ export const optionalInput = (input) =>
       input.optional()
     )
     .optional();
+
+export const profileStepInput = z.object({
+  name: nameInput,
+  email: emailInput,
+  referredByCode: optionalInput(shortCodeInput)
+});

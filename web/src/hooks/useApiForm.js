@@ -1,10 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { get, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import * as z from "zod";
-
-// The site's content security policy forbids the code that zod would compile.
-z.config({ jitless: true });
 
 /**
  * A form checked by `schema` and sent by `send(values)`. The server's refusal shows under the field

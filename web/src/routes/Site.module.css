@@ -1,6 +1,6 @@
 .skip {
   position: absolute;
-  z-index: 1;
+  z-index: 2;
   top: 4px;
   left: 8px;
   padding: 12px 16px;

@@ -7,27 +7,39 @@ const CHOICE_KEY = "payana.language";
 
 export const i18n = createInstance().use(initReactI18next);
 
-let catalogues;
+const catalogues = new Map();
 
-async function speak(language) {
-  const files = Object.entries(catalogues).filter(([file]) => file.includes(`/${language}/`));
-  await Promise.all(
+const namespaceOf = (file) => /(\w+)\.json$/.exec(file)[1];
+
+function fetchText(language) {
+  const files = [...catalogues].filter(([file]) => file.includes(`/${language}/`));
+  return Promise.all(
     files.map(async ([file, load]) =>
-      i18n.addResourceBundle(language, /(\w+)\.json$/.exec(file)[1], (await load()).default)
+      i18n.addResourceBundle(language, namespaceOf(file), (await load()).default)
     )
   );
-  await i18n.changeLanguage(language);
-  document.documentElement.lang = language;
 }
 
-/** Takes an `import.meta.glob` of a page's catalogues, and fetches only those of the visitor's language. */
-export function startText(pageCatalogues) {
-  catalogues = pageCatalogues;
-  i18n.init({ ...textSettings, resources: {} });
-  return speak(pickLanguage([storage.getItem(CHOICE_KEY) ?? "", ...navigator.languages]));
+/**
+ * Takes an `import.meta.glob` of catalogues, or only its `namespace`, and fetches them in the
+ * visitor's language alone.
+ */
+export function addText(files, namespace) {
+  for (const [file, load] of Object.entries(files)) {
+    if (!namespace || namespaceOf(file) === namespace) catalogues.set(file, load);
+  }
+  return fetchText(i18n.language);
+}
+
+export function startText(files) {
+  const lng = pickLanguage([storage.getItem(CHOICE_KEY) ?? "", ...navigator.languages]);
+  i18n.on("languageChanged", (language) => (document.documentElement.lang = language));
+  i18n.init({ ...textSettings, lng, resources: {} });
+  return addText(files);
 }
 
 export async function chooseLanguage(language) {
-  await speak(language);
+  await fetchText(language);
+  await i18n.changeLanguage(language);
   storage.setItem(CHOICE_KEY, language);
 }

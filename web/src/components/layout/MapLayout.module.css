@@ -16,6 +16,7 @@
 
 .panel {
   position: relative;
+  z-index: 1;
   display: flex;
   flex: 1;
   flex-direction: column;

@@ -50,7 +50,7 @@
 }
 
 select.control {
-  padding-right: 36px;
+  padding-right: 28px;
   cursor: pointer;
 }
 
@@ -60,7 +60,7 @@ textarea.control {
 
 .chevron {
   position: absolute;
-  right: 12px;
+  right: 8px;
   color: var(--muted);
   pointer-events: none;
 }

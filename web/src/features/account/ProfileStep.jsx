@@ -1,22 +1,15 @@
-import { emailInput, nameInput, optionalInput, shortCodeInput } from "@payana/common/inputs.js";
+import { profileStepInput } from "@payana/common/inputs.js";
 import { useTranslation } from "react-i18next";
-import * as z from "zod";
 import { Field } from "../../components/ui/Field.jsx";
 import { Form } from "../../components/ui/Form.jsx";
 import { useApiForm } from "../../hooks/useApiForm.js";
 import { accounts } from "../../services/rider.js";
 import { invitation } from "../referral/invitation.js";
 
-const schema = z.object({
-  name: nameInput,
-  email: emailInput,
-  referredByCode: optionalInput(shortCodeInput)
-});
-
 export function ProfileStep({ user, onDone }) {
   const { t } = useTranslation("site");
   const form = useApiForm({
-    schema,
+    schema: profileStepInput,
     defaultValues: { name: "", email: user.email ?? "", referredByCode: invitation.code() },
     async send(profile) {
       onDone(await accounts.updateProfile(profile));

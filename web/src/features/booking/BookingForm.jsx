@@ -1,15 +1,37 @@
 import { returnWindow } from "@payana/common/ridePlan.js";
 import { scheduleWindow } from "@payana/common/rides.js";
-import { useState } from "react";
+import { Suspense, useState } from "react";
 import { flushSync } from "react-dom";
 import { useTranslation } from "react-i18next";
+import { PinnedAction } from "../../components/layout/MapLayout.jsx";
+import { lazyNamed } from "../../components/lazyNamed.js";
+import { Promises } from "../../components/ride/Promises.jsx";
 import { Button } from "../../components/ui/Button.jsx";
-import { ConfirmBar } from "./ConfirmBar.jsx";
-import { FareChoices } from "./FareChoices.jsx";
+import { Notice } from "../../components/ui/Notice.jsx";
 import { HireFields, KindPicker, PartyField } from "./KindFields.jsx";
 import { RouteFields } from "./RouteFields.jsx";
 import { changeDraft, useDraft } from "./useDraft.js";
 import { WhenFields } from "./WhenFields.jsx";
+
+const Offer = lazyNamed("Offer", () => import("./Offer.jsx"));
+
+const fieldsThatShowErrors = ["pickup", "destination", "scheduledAt", "returnAt", "hours"];
+
+function BeforeFares({ fares: { error, outdated }, onAsk }) {
+  const { t } = useTranslation("site");
+  const unexplained = error && !fieldsThatShowErrors.some((field) => error.fields?.[field]);
+  return (
+    <>
+      <Promises />
+      <PinnedAction>
+        {unexplained && <Notice tone="danger">{error.message}</Notice>}
+        <Button busy={outdated} onClick={onAsk}>
+          {t("booking.seeFares")}
+        </Button>
+      </PinnedAction>
+    </>
+  );
+}
 
 export function BookingForm({ plan, problem, leaving, now, fares }) {
   const { t } = useTranslation("site");
@@ -27,6 +49,8 @@ export function BookingForm({ plan, problem, leaving, now, fares }) {
     if (wrongField) wrongField.focus();
     else fares.refetch();
   }
+
+  const beforeFares = <BeforeFares fares={fares} onAsk={askForFares} />;
 
   return (
     <>
@@ -56,8 +80,9 @@ export function BookingForm({ plan, problem, leaving, now, fares }) {
         />
       )}
       {plan.kind === "driverHire" && <HireFields errors={errors} />}
-      <FareChoices fares={fares} />
-      <ConfirmBar plan={plan} fares={fares} onAskForFares={askForFares} />
+      <Suspense fallback={beforeFares}>
+        {problem || fares.error ? beforeFares : <Offer plan={plan} fares={fares} />}
+      </Suspense>
     </>
   );
 }

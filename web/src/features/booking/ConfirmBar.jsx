@@ -26,20 +26,20 @@ function FarePromise({ fare }) {
       {explaining && (
         <Dialog title={t("booking.fareDetails")} onClose={() => setExplaining(false)}>
           <FareTable lines={describeFare(t, fare)} />
-          <small className="soft">{t("fares.intro")}</small>
+          <small className="soft">{t("howFaresWork")}</small>
         </Dialog>
       )}
     </div>
   );
 }
 
-export function ConfirmBar({ plan, fares: { chosen, outdated }, onAskForFares }) {
+export function ConfirmBar({ plan, fares: { chosen, outdated } }) {
   const { t } = useTranslation("site");
   const partySize = useDraft((draft) => draft.partySize);
   const online = useOnline();
   const { book, busy, error } = useBookRide(plan, chosen);
 
-  const { vehicleClass, seats, total } = chosen ?? {};
+  const { vehicleClass, seats, total } = chosen;
   const crowded = Boolean(vehicleClass) && !fitsParty(vehicleClass, partySize);
   const obstacle = crowded
     ? t("ride:errors.tooFewSeats", { vehicleClass, seats, partySize })
@@ -49,9 +49,9 @@ export function ConfirmBar({ plan, fares: { chosen, outdated }, onAskForFares })
 
   return (
     <PinnedAction>
-      {obstacle ? <Notice tone="danger">{obstacle}</Notice> : chosen && <FarePromise fare={chosen} />}
-      <Button disabled={crowded || !online} busy={busy || outdated} onClick={chosen ? book : onAskForFares}>
-        {chosen ? t(confirmation, { vehicle, fare: formatMoney(total) }) : t("booking.seeFares")}
+      {obstacle ? <Notice tone="danger">{obstacle}</Notice> : <FarePromise fare={chosen} />}
+      <Button disabled={crowded || !online} busy={busy || outdated} onClick={book}>
+        {t(confirmation, { vehicle, fare: formatMoney(total) })}
       </Button>
     </PinnedAction>
   );

@@ -2,15 +2,10 @@ import { formatMoney } from "@payana/common/money.js";
 import { fitsParty } from "@payana/common/rides.js";
 import { formatDistance, formatDuration } from "@payana/common/units.js";
 import { useTranslation } from "react-i18next";
-import { Promises } from "../../components/ride/Promises.jsx";
+import { bringIntoView } from "../../components/bringIntoView.js";
 import { VehicleIcon } from "../../components/ride/VehicleIcon.jsx";
-import { Loading } from "../../components/ui/Loading.jsx";
-import { Notice } from "../../components/ui/Notice.jsx";
 import styles from "./FareChoices.module.css";
-import { PromoField } from "./PromoField.jsx";
 import { changeDraft, useDraft } from "./useDraft.js";
-
-const fieldsWithErrors = ["pickup", "destination", "scheduledAt", "returnAt", "hours"];
 
 function FareChoice({ option: { vehicleClass, seats, total, discount }, chosen }) {
   const { t } = useTranslation("site");
@@ -39,19 +34,10 @@ function FareChoice({ option: { vehicleClass, seats, total, discount }, chosen }
   );
 }
 
-export function FareChoices({ fares: { estimate, chosen, outdated, error } }) {
+export function FareChoices({ fares: { estimate, chosen, outdated } }) {
   const { t } = useTranslation("site");
-  if (error) {
-    return (
-      !fieldsWithErrors.some((field) => error.fields?.[field]) && (
-        <Notice tone="danger">{error.message}</Notice>
-      )
-    );
-  }
-  if (!estimate) return outdated ? <Loading /> : <Promises />;
-
   return (
-    <div className="stack tight">
+    <div ref={bringIntoView} className="stack tight">
       <div className="row spread">
         <h2 id="fare-choices">{t("booking.fares")}</h2>
         {estimate.routeKm > 0 && (
@@ -65,7 +51,6 @@ export function FareChoices({ fares: { estimate, chosen, outdated, error } }) {
           <FareChoice key={option.vehicleClass} option={option} chosen={option === chosen} />
         ))}
       </div>
-      <PromoField fare={outdated ? null : chosen} />
     </div>
   );
 }

@@ -2,6 +2,7 @@ import { limits } from "@payana/common/limits.js";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useEffect, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { bringIntoView } from "../../components/bringIntoView.js";
 import { PlaceMark } from "../../components/ride/Places.jsx";
 import { Field } from "../../components/ui/Field.jsx";
 import { useDebounced } from "../../hooks/useDebounced.js";
@@ -10,8 +11,6 @@ import styles from "./PlaceField.module.css";
 
 const SHORTEST_SEARCH = 2;
 const arrowSteps = { ArrowDown: 1, ArrowUp: -1 };
-
-const keepInView = (option) => void option?.scrollIntoView({ block: "nearest" });
 
 function usePlaceSearch(text, near) {
   const words = useDebounced(text, 150);
@@ -49,6 +48,12 @@ export function PlaceField({ kind, place, near, onChange, ...field }) {
   useEffect(() => {
     if (mode === "choosing" && settled && found[active]) choose(found[active]);
   });
+
+  function tap(choice) {
+    choose(choice);
+    // On a phone this puts the keyboard away, which would cover the fares.
+    document.activeElement.blur();
+  }
 
   function type({ target }) {
     setTyped(target.value);
@@ -91,7 +96,7 @@ export function PlaceField({ kind, place, near, onChange, ...field }) {
         {...field}
       />
       {open && (
-        <div ref={keepInView} className={styles.results} onMouseDown={(event) => event.preventDefault()}>
+        <div ref={bringIntoView} className={styles.results} onMouseDown={(event) => event.preventDefault()}>
           {listed && (
             <ul
               id={listId}
@@ -104,10 +109,10 @@ export function PlaceField({ kind, place, near, onChange, ...field }) {
                 <li
                   key={index}
                   id={`${listId}-${index}`}
-                  ref={index === active ? keepInView : undefined}
+                  ref={index === active ? bringIntoView : undefined}
                   role="option"
                   aria-selected={index === active}
-                  onClick={() => choose(choice)}
+                  onClick={() => tap(choice)}
                 >
                   <strong>{choice.label}</strong>
                   <small className="soft">{choice.locality}</small>

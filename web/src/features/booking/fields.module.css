@@ -5,15 +5,15 @@
 }
 
 .fields > * {
-  flex: 1 1 8.5rem;
+  flex: 1 1 8.25rem;
 }
 
 .fields > :first-child {
-  flex-grow: 4;
+  flex: 4 1 7.5rem;
 }
 
 .fields > :nth-child(3) {
-  flex: 1 1 4.5rem;
+  flex-basis: 3.5rem;
 }
 
 .stop {

@@ -1,6 +1,5 @@
 import { pages } from "@payana/common/pages.js";
 import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useLocation } from "wouter";
 import { showToast } from "../../components/ui/Toast.jsx";
@@ -8,38 +7,40 @@ import { newKey } from "../../services/idempotency.js";
 import { queryClient } from "../../services/queryClient.js";
 import { rides } from "../../services/rider.js";
 import { askForAccount, missingStep, useMe } from "../account/useAccount.js";
-import { clearDraft, useDraft } from "./useDraft.js";
+import { changeDraft, clearDraft, useDraft } from "./useDraft.js";
 
 /** Books the fare that the rider saw, after taking them through sign-in if they need it. */
 export function useBookRide(plan, option) {
   const { t } = useTranslation("site");
   const [, navigate] = useLocation();
-  const { partySize, riderCar } = useDraft();
+  const { partySize, riderCar, unanswered } = useDraft();
   const me = useMe();
-  const unanswered = useRef(null);
 
   const details = plan.kind === "driverHire" ? { partySize: 1, riderCar } : { partySize };
   const wish = JSON.stringify([plan, option?.vehicleClass, details]);
 
   const booking = useMutation({
     mutationFn: ({ order, key }) => rides.book(order, key),
+    onMutate: (attempt) => changeDraft({ unanswered: attempt }),
     onSuccess(ride) {
       queryClient.setQueryData(["bookings", "ride", ride.id], ride);
       navigate(pages.ride.replace(":id", ride.id));
       clearDraft();
       showToast(t("booking.booked"));
     },
-    onError(error, attempt) {
-      unanswered.current = error.unanswered ? attempt : null;
-      if (!error.unanswered) queryClient.invalidateQueries();
+    onError(error) {
+      if (error.unanswered) return;
+      changeDraft({ unanswered: null });
+      // A refusal means that the fare or the account is no longer as shown.
+      queryClient.invalidateQueries();
     }
   });
 
   function book() {
     // A call that got no answer may have booked the ride. Sent again unchanged, it cannot book a second.
     const attempt =
-      unanswered.current?.wish === wish
-        ? unanswered.current
+      unanswered?.wish === wish
+        ? unanswered
         : { wish, key: newKey(), order: { plan, quote: option.quote, ...details } };
     const request = { forRide: true, onReady: () => booking.mutate(attempt) };
     if (missingStep(me.data, request)) askForAccount(request);

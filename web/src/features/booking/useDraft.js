@@ -10,7 +10,8 @@ const emptyDraft = {
   returning: { day: "", time: "18:00" },
   vehicleClass: "mini",
   partySize: 1,
-  riderCar: ""
+  riderCar: "",
+  unanswered: null
 };
 
 // A phone may reload the tab while its owner looks up the sign-in code.

@@ -1,8 +1,8 @@
 import { after, HOUR, MINUTE } from "@payana/common/durations.js";
 import { planProblem, tidyPlan } from "@payana/common/ridePlan.js";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useNow, useServiceTime } from "../../hooks/useService.js";
-import { useDraft } from "./useDraft.js";
+import { changeDraft, useDraft } from "./useDraft.js";
 
 const QUARTER_HOUR = 15 * MINUTE;
 
@@ -18,6 +18,8 @@ export function usePlan() {
   const now = useNow(MINUTE);
   const [suggested] = useState(() => inAboutAnHour(clock, now));
   const leaving = draft.leaving ?? suggested;
+  // Once a ride is being planned, a reload must not move its time.
+  useEffect(() => void (draft.pickup && !draft.leaving && changeDraft({ leaving })));
 
   const momentOf = ({ day, time }) =>
     day && time ? clock.fromWallClock(`${day}T${time}`).toISOString() : null;

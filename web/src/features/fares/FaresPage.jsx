@@ -16,16 +16,16 @@ import { chooseKind } from "../booking/useDraft.js";
 const icons = { city: Building2, rental: Clock, outstation: Mountain, driverHire: KeyRound };
 
 function MeteredRates({ rules }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("fares");
   const charged = ["baseFare", "perKm", "perMin", "minFare"].filter((rate) =>
     rules.some((rule) => rule[rate])
   );
   return (
     <FigureTable
-      columns={charged.map((rate) => t(`fares.${rate}`))}
+      columns={charged.map((rate) => t(`${rate}`))}
       rows={rules.map(({ vehicleClass, ...rule }) => ({
-        name: t(vehicleClass ? `ride:vehicleClass.${vehicleClass}` : "detail.riderCar"),
-        note: vehicleClass && t("fares.seats", { seats: seatsByClass[vehicleClass] }),
+        name: t(vehicleClass ? `ride:vehicleClass.${vehicleClass}` : "ownCar"),
+        note: vehicleClass && t("seats", { seats: seatsByClass[vehicleClass] }),
         figures: charged.map((rate) => formatMoney(rule[rate]))
       }))}
     />
@@ -33,7 +33,7 @@ function MeteredRates({ rules }) {
 }
 
 function PackageRates({ rules, packages }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("fares");
   const priceOf = (vehicleClass, name) =>
     packages.find((offer) => offer.vehicleClass === vehicleClass && offer.rentalPackage === name).price;
   return (
@@ -41,7 +41,7 @@ function PackageRates({ rules, packages }) {
       columns={Object.values(rentalPackages).map((size) => t("ride:rentalPackage", size))}
       rows={rules.map(({ vehicleClass, perKm }) => ({
         name: t(`ride:vehicleClass.${vehicleClass}`),
-        note: t("fares.extraKm", { rate: formatMoney(perKm) }),
+        note: t("extraKm", { rate: formatMoney(perKm) }),
         figures: Object.keys(rentalPackages).map((name) => formatMoney(priceOf(vehicleClass, name)))
       }))}
     />
@@ -49,7 +49,7 @@ function PackageRates({ rules, packages }) {
 }
 
 function KindFares({ kind, priceList: { rules, packages } }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("fares");
   const Rates = kind === "rental" ? PackageRates : MeteredRates;
   return (
     <TopicCard
@@ -57,21 +57,21 @@ function KindFares({ kind, priceList: { rules, packages } }) {
       title={t(bookingTypes.includes(kind) ? `ride:bookingType.${kind}` : `ride:kind.${kind}`)}
       action={
         <Button as={Link} variant="secondary" compact href={pages.book} onClick={() => chooseKind(kind)}>
-          {t(`fares.${kind}.book`)}
+          {t(`${kind}.book`)}
         </Button>
       }
     >
-      <p className="soft">{t(`fares.${kind}.text`)}</p>
+      <p className="soft">{t(`${kind}.text`)}</p>
       <Rates rules={rules.filter(({ bookingType }) => bookingType === kind)} packages={packages} />
     </TopicCard>
   );
 }
 
 export function FaresPage() {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("fares");
   const query = useQuery({ queryKey: ["fares"], queryFn: rides.fareRules, meta: { public: true } });
   return (
-    <Page title={t("nav.fares")} intro={t("fares.intro")}>
+    <Page title={t("site:nav.fares")} intro={t("site:howFaresWork")}>
       <QueryState query={query}>
         {(priceList) => (
           <Columns>

@@ -2,21 +2,27 @@ import { formatMoney } from "@payana/common/money.js";
 import { pages } from "@payana/common/pages.js";
 import { rideKindLine, rideTitle } from "@payana/common/rideWords.js";
 import { travelTitle } from "@payana/common/travel.js";
-import { BedDouble, Bus, Plane, TrainFront } from "lucide-react";
+import { BedDouble, Bus, CarTaxiFront, KeyRound, Plane, TrainFront } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
-import { VehicleIcon } from "../../components/ride/VehicleIcon.jsx";
 import { IconDisc } from "../../components/ui/Badge.jsx";
 import { Card } from "../../components/ui/Card.jsx";
 import { useServiceTime } from "../../hooks/useService.js";
 import styles from "./bookings.module.css";
 import { StatusBadge } from "./StatusBadge.jsx";
 
-const modeIcons = { flight: Plane, bus: Bus, train: TrainFront, hotel: BedDouble };
+const icons = {
+  taxi: CarTaxiFront,
+  driverHire: KeyRound,
+  flight: Plane,
+  bus: Bus,
+  train: TrainFront,
+  hotel: BedDouble
+};
 
 const Summary = ({ booking, icon, title, lines, price, ...card }) => (
   <Card as="div" className={styles.card} {...card}>
-    {icon}
+    <IconDisc icon={icon} />
     <div className={styles.words}>
       <strong>{title}</strong>
       {lines.filter(Boolean).map((line) => (
@@ -33,14 +39,14 @@ const Summary = ({ booking, icon, title, lines, price, ...card }) => (
 );
 
 function RideCard({ booking }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const clock = useServiceTime();
   return (
     <Summary
       as={Link}
       href={pages.ride.replace(":id", booking.id)}
       booking={booking}
-      icon={<VehicleIcon vehicleClass={booking.vehicleClass} />}
+      icon={icons[booking.kind]}
       title={rideTitle(t, booking)}
       lines={[`${clock.time(booking.startAt)} · ${rideKindLine(t, booking)}`]}
       price={booking.finalFare ?? booking.estimateFare}
@@ -49,7 +55,7 @@ function RideCard({ booking }) {
 }
 
 function TicketCard({ booking }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const clock = useServiceTime();
   const { mode, summary, reference, startAt, endAt, status, price } = booking;
   const course =
@@ -59,7 +65,7 @@ function TicketCard({ booking }) {
   return (
     <Summary
       booking={booking}
-      icon={<IconDisc icon={modeIcons[mode]} />}
+      icon={icons[mode]}
       title={travelTitle(summary)}
       lines={[
         course,

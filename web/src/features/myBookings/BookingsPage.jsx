@@ -35,16 +35,16 @@ function BookingsByDay({ bookings }) {
 }
 
 function Bookings() {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const [search, setSearch] = useSearchParams();
   const tab = search.get("tab") === "past" ? "past" : "upcoming";
   const list = useBookingList(tab);
 
   return (
-    <Page narrow title={t("nav.bookings")}>
+    <Page narrow title={t("site:nav.bookings")}>
       <Segmented
-        label={t("nav.bookings")}
-        options={["upcoming", "past"].map((value) => ({ value, label: t(`bookings.${value}.tab`) }))}
+        label={t("site:nav.bookings")}
+        options={["upcoming", "past"].map((value) => ({ value, label: t(`list.${value}.tab`) }))}
         value={tab}
         onChange={(chosen) => setSearch({ tab: chosen }, { replace: true })}
       />
@@ -55,14 +55,14 @@ function Bookings() {
           ) : (
             <EmptyState
               icon={Ticket}
-              title={t("bookings.none")}
+              title={t("list.none")}
               action={
                 <Button as={Link} href={pages.book}>
-                  {t("bookRide")}
+                  {t("site:bookRide")}
                 </Button>
               }
             >
-              {t(`bookings.${tab}.empty`)}
+              {t(`list.${tab}.empty`)}
             </EmptyState>
           )
         }

@@ -9,7 +9,7 @@ import { draftFromRide } from "../booking/useDraft.js";
 import { refreshBookings } from "./useBookings.js";
 
 export function CancelRide({ ride }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -32,7 +32,7 @@ export function CancelRide({ ride }) {
 }
 
 export function BookAgain({ ride }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   return (
     <Button as={Link} href={pages.book} onClick={() => draftFromRide(ride)}>
       {t("detail.again")}

@@ -21,13 +21,13 @@ import { RideDriver, RideFacts, RideFare } from "./RideParts.jsx";
 import { StatusBadge } from "./StatusBadge.jsx";
 import { useLive, useRide } from "./useBookings.js";
 
-function stageOf(ride, { etaSeconds }) {
+function stageOf(ride, { etaSeconds, location }) {
   if (ride.status === "arriving" && ride.arrivedAt) return "arrived";
-  return ride.status === "arriving" && etaSeconds !== null ? "near" : shownStatus(ride);
+  return ride.status === "arriving" && etaSeconds !== null && !location?.stale ? "near" : shownStatus(ride);
 }
 
 function Headline({ ride, live }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const stage = stageOf(ride, live);
   const words = {
     driver: ride.driver && firstName(ride.driver.name),
@@ -44,19 +44,17 @@ function Headline({ ride, live }) {
 }
 
 function Ride({ ride }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const live = useLive(ride);
   const { polyline, pickup, stops, destination, status } = ride;
 
   return (
     <MapLayout
-      tallMap={Boolean(live.location)}
       map={
         <LazyMap
           polyline={polyline}
           pickup={pickup}
-          stops={stops}
-          destination={destination}
+          {...(status !== "arriving" && { stops, destination })}
           car={live.location}
         />
       }

@@ -14,7 +14,7 @@ import { useServiceTime } from "../../hooks/useService.js";
 import styles from "./bookings.module.css";
 
 export function RideDriver({ ride: { status, driver, vehicle, otp } }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const clock = useServiceTime();
   const active = withDriverStatuses.includes(status);
   return (
@@ -46,13 +46,13 @@ export function RideDriver({ ride: { status, driver, vehicle, otp } }) {
 }
 
 export function RideFacts({ ride }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const clock = useServiceTime();
   const facts = {
     "detail.when": clock.dateTime(ride.startAt),
     "detail.return": ride.returnAt && clock.dateTime(ride.returnAt),
     [`ride:kind.${ride.kind}`]: rideKindLine(t, ride),
-    "booking.riders": ride.kind === "taxi" && ride.partySize,
+    "site:booking.riders": ride.kind === "taxi" && ride.partySize,
     "detail.riderCar": ride.riderCar,
     "detail.paidBy": ride.paidAt && ride.paymentMethod && t(`ride:paymentMethod.${ride.paymentMethod}`),
     "detail.reference": ride.reference
@@ -75,11 +75,11 @@ export function RideFacts({ ride }) {
 }
 
 export function RideFare({ ride }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const { final } = ride;
   return (
     <section className={`${styles.part} stack tight`}>
-      <h2>{t(final ? "detail.receipt" : "booking.fareDetails")}</h2>
+      <h2>{t(final ? "detail.receipt" : "site:booking.fareDetails")}</h2>
       <FareTable lines={describeRideFare(t, ride)} final={Boolean(final)} />
       {final && final.distanceSource !== "gps" && (
         <Notice>{t(`ride:distanceSource.${final.distanceSource}`)}</Notice>

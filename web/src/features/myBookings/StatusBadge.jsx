@@ -16,7 +16,7 @@ const tones = {
 };
 
 export function StatusBadge({ booking }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("myBookings");
   const [names, status] =
     booking.kind === "travel" ? ["ticket.status", booking.status] : ["ride:status", shownStatus(booking)];
   return <Badge tone={tones[status]}>{t(`${names}.${status}`)}</Badge>;

@@ -11,7 +11,7 @@ import { saveFile } from "../../services/saveFile.js";
 import { askForAccount } from "../account/useAccount.js";
 
 export function DataActions() {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("privacy");
   const clock = useServiceTime();
   const signedIn = Boolean(rider.useToken());
   const [asking, setAsking] = useState(false);
@@ -24,32 +24,32 @@ export function DataActions() {
   async function leave() {
     const { eraseAt } = await privacy.requestDeletion();
     rider.close();
-    showToast(t("privacy.deleting.done", { day: clock.day(eraseAt) }));
+    showToast(t("deleting.done", { day: clock.day(eraseAt) }));
   }
 
   if (!signedIn)
     return (
       <Button variant="secondary" onClick={() => askForAccount()}>
-        {t("privacy.signIn")}
+        {t("signIn")}
       </Button>
     );
   return (
     <div className="stack tight">
       <Button variant="secondary" icon={Download} busy={download.isPending} onClick={() => download.mutate()}>
-        {t("privacy.download")}
+        {t("download")}
       </Button>
       <Button variant="secondary" tone="danger" onClick={() => setAsking(true)}>
-        {t("privacy.deleting.action")}
+        {t("deleting.action")}
       </Button>
       {asking && (
         <ConfirmDialog
-          title={t("privacy.deleting.question")}
-          confirmLabel={t("privacy.deleting.confirm")}
+          title={t("deleting.question")}
+          confirmLabel={t("deleting.confirm")}
           keepLabel={t("account.keep.action")}
           onConfirm={leave}
           onClose={() => setAsking(false)}
         >
-          {t("privacy.deleting.warning")}
+          {t("deleting.warning")}
         </ConfirmDialog>
       )}
     </div>

@@ -11,29 +11,29 @@ const topics = {
 };
 
 export function PrivacyPage() {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("privacy");
   return (
-    <Page narrow title={t("privacy.title")} intro={t("privacy.intro")}>
+    <Page narrow title={t("title")} intro={t("intro")}>
       {Object.entries(topics).map(([topic, { icon, points }]) => (
-        <TopicCard key={topic} icon={icon} title={t(`privacy.${topic}.title`)}>
+        <TopicCard key={topic} icon={icon} title={t(`${topic}.title`)}>
           <dl className="stack">
             {points.map((point) => (
               <div key={point}>
                 <dt>
-                  <strong>{t(`privacy.${topic}.${point}.name`)}</strong>
+                  <strong>{t(`${topic}.${point}.name`)}</strong>
                 </dt>
-                <dd className="soft">{t(`privacy.${topic}.${point}.text`, retention)}</dd>
+                <dd className="soft">{t(`${topic}.${point}.text`, retention)}</dd>
               </div>
             ))}
           </dl>
         </TopicCard>
       ))}
-      <TopicCard icon={Globe} title={t("privacy.browser.title")}>
-        <p className="soft">{t("privacy.browser.text")}</p>
+      <TopicCard icon={Globe} title={t("browser.title")}>
+        <p className="soft">{t("browser.text")}</p>
       </TopicCard>
-      <TopicCard icon={Trash2} title={t("privacy.deleting.title")} action={<DataActions />}>
-        <p className="soft">{t("privacy.deleting.how")}</p>
-        <p className="soft">{t("privacy.deleting.text", retention)}</p>
+      <TopicCard icon={Trash2} title={t("deleting.title")} action={<DataActions />}>
+        <p className="soft">{t("deleting.how")}</p>
+        <p className="soft">{t("deleting.text", retention)}</p>
       </TopicCard>
     </Page>
   );

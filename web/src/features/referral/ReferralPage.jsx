@@ -12,23 +12,23 @@ import { invitation } from "./invitation.js";
 import styles from "./ReferralPage.module.css";
 
 export function ReferralPage({ params }) {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("referral");
   // A link copied from a message often brings the sentence's full stop along.
   const code = /^[a-z\d]{8}\b/i.exec(params.code)?.[0].toUpperCase();
   useEffect(() => void (code && invitation.keep(code)), [code]);
   if (!code) return <NotFoundPage />;
 
   return (
-    <Page narrow title={t("referral.title")} intro={t("referral.intro")}>
+    <Page narrow title={t("title")} intro={t("intro")}>
       <Card tone="info">
-        <h2>{t("referral.code")}</h2>
+        <h2>{t("code")}</h2>
         <p className={styles.code}>{code}</p>
-        <p className="soft">{t("referral.hint")}</p>
+        <p className="soft">{t("hint")}</p>
         <Button as="a" icon={Smartphone} href={`payana://r/${code}`}>
-          {t("referral.openApp")}
+          {t("openApp")}
         </Button>
         <Button as={Link} variant="secondary" href={pages.book}>
-          {t("referral.stay")}
+          {t("stay")}
         </Button>
       </Card>
       <Promises />

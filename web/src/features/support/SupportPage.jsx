@@ -8,31 +8,31 @@ import { TopicCard } from "../../components/ui/Card.jsx";
 import { useService } from "../../hooks/useService.js";
 
 export function SupportPage() {
-  const { t } = useTranslation("site");
+  const { t } = useTranslation("support");
   const { supportPhone } = useService();
 
   return (
-    <Page title={t("nav.support")} intro={t("support.intro")}>
+    <Page title={t("site:nav.support")} intro={t("intro")}>
       <Columns>
         <TopicCard
           icon={Siren}
           tone="danger"
-          title={t("support.emergency.title")}
-          badge={<Badge tone="success">{t("support.always")}</Badge>}
+          title={t("emergency.title")}
+          badge={<Badge tone="success">{t("always")}</Badge>}
           action={<CallPolice />}
         >
-          <p className="soft">{t("support.emergency.text")}</p>
+          <p className="soft">{t("emergency.text")}</p>
         </TopicCard>
         <TopicCard
           icon={Headset}
-          title={t("support.general.title")}
+          title={t("general.title")}
           action={
             <Button as="a" variant="secondary" icon={Phone} href={`tel:${supportPhone}`}>
-              {t("support.call", { phone: supportPhone })}
+              {t("call", { phone: supportPhone })}
             </Button>
           }
         >
-          <p className="soft">{t("support.general.text")}</p>
+          <p className="soft">{t("general.text")}</p>
         </TopicCard>
       </Columns>
     </Page>
