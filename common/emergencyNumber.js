@@ -1,0 +1,2 @@
+/** India's one number for police, ambulance and fire. */
+export const EMERGENCY_NUMBER = "112";
