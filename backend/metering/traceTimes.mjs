@@ -20,7 +20,7 @@ function partsOf({ line, time }) {
   return {
     date: date
       .replace(/[\s,./-]+/g, " ")
-      .replace(/\b0(?=\d )/g, "")
+      .replace(/\b0(?=\d)/g, "")
       .trim(),
     sinceMidnight
   };

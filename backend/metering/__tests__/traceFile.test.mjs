@@ -28,7 +28,7 @@ it.each([
 it("trip:meter prints a line for each good file and fails for a bad one, with no database", () => {
   const folder = mkdtempSync(path.join(tmpdir(), "payana-trace-"));
   onTestFinished(() => rmSync(folder, { recursive: true }));
-  const rows = [0, 1, 2].map((minute) => `2027-01-19 18:3${minute}:00,${12.97 + minute * 0.005},77.59`);
+  const rows = [0, 1, 2].map((minute) => `2027-01-09 18:3${minute}:00,${12.97 + minute * 0.005},77.59`);
   writeFileSync(path.join(folder, "trip.csv"), ["time,lat,lng", ...rows].join("\n"));
 
   const script = path.join(import.meta.dirname, "../../../scripts/meterTrip.mjs");
