@@ -39,10 +39,10 @@ export const encodePath = (points) =>
     POLYLINE_PRECISION
   );
 
-/** How far a point lies from a path, and what share of the path is left beyond its nearest spot. */
+/** How far a point lies from a path, the index of the last corner `passed`, and the share of the path left. */
 export function locateOnPath(path, point) {
   const corners = path.map((corner) => offsetFrom(point, corner));
-  let nearest = { offMetres: Math.hypot(corners[0].east, corners[0].north), along: 0 };
+  let nearest = { offMetres: Math.hypot(corners[0].east, corners[0].north), along: 0, passed: 0 };
   let travelled = 0;
   for (let index = 1; index < corners.length; index++) {
     const from = corners[index - 1];
@@ -51,8 +51,10 @@ export function locateOnPath(path, point) {
     const length = Math.sqrt(east ** 2 + north ** 2);
     const share = Math.min(1, Math.max(0, -(from.east * east + from.north * north) / length ** 2 || 0));
     const offMetres = Math.sqrt((from.east + east * share) ** 2 + (from.north + north * share) ** 2);
-    if (offMetres < nearest.offMetres) nearest = { offMetres, along: travelled + length * share };
+    if (offMetres < nearest.offMetres)
+      nearest = { offMetres, along: travelled + length * share, passed: index - 1 };
     travelled += length;
   }
-  return { offMetres: nearest.offMetres, shareLeft: travelled ? 1 - nearest.along / travelled : 0 };
+  const { along, ...spot } = nearest;
+  return { ...spot, shareLeft: travelled ? 1 - along / travelled : 0 };
 }

@@ -66,3 +66,8 @@ export const profileStepInput = z.object({
   email: emailInput,
   referredByCode: optionalInput(shortCodeInput)
 });
+
+export const ratingInput = z.object({
+  stars: z.int("input:stars").min(1, "input:stars").max(5, "input:stars"),
+  comment: optionalInput(commentInput)
+});

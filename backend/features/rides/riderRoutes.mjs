@@ -1,3 +1,4 @@
+import { ratingInput } from "@payana/common/inputs.js";
 import * as z from "zod";
 import { createOnce } from "../../http/idempotency.mjs";
 import { cursorInput } from "../../http/paging.mjs";
@@ -7,14 +8,14 @@ import { bookRide } from "./booking.mjs";
 import { listBookings } from "./listing.mjs";
 import { findRideInFull } from "./queries.mjs";
 import { cancel, choosePayment, findCurrentRide, rate, reportEnded, ridersOwn } from "./riderActions.mjs";
-import { booking, bookingPage, orderBody, paymentBody, ratingBody } from "./schemas.mjs";
+import { booking, bookingPage, orderBody, paymentBody } from "./schemas.mjs";
 import { bookingView } from "./view.mjs";
 
 const actions = {
   cancel: { summary: "Cancel a ride that has not started", act: cancel },
   ended: { summary: "Tell staff that a trip has ended though its driver has not ended it", act: reportEnded },
   payment: { summary: "Choose how to pay the driver", act: choosePayment, body: paymentBody },
-  rating: { summary: "Rate a completed ride", act: rate, body: ratingBody }
+  rating: { summary: "Rate a completed ride", act: rate, body: ratingInput }
 };
 
 export function addRiderRoutes(api, services) {

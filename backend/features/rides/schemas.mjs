@@ -1,4 +1,4 @@
-import { commentInput, digitsInput, labelInput, optionalInput } from "@payana/common/inputs.js";
+import { digitsInput, labelInput, optionalInput } from "@payana/common/inputs.js";
 import { limits } from "@payana/common/limits.js";
 import {
   bookingTypes,
@@ -27,10 +27,6 @@ export const orderBody = z.object({
 });
 export const paymentBody = z.object({ method: paymentMethod });
 export const otpBody = z.object({ otp: digitsInput(new RegExp(`^\\d{${limits.otpDigits}}$`), "input:otp") });
-export const ratingBody = z.object({
-  stars: z.int("input:stars").min(1, "input:stars").max(5, "input:stars"),
-  comment: optionalInput(commentInput)
-});
 
 /** What a list shows of a ride, and all that its driver is told besides the fare's lines. */
 export const rideSummary = z.object({

@@ -1,0 +1,1 @@
+export { RateScreen as default } from "@/screens/receipt/rate-screen";

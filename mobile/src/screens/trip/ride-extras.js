@@ -1,0 +1,3 @@
+export const SosButton = () => null;
+export const TripActions = () => null;
+export const PastRideHelp = () => null;
