@@ -8,6 +8,7 @@ export { Chip } from "./chip";
 export { CodeField } from "./code-field";
 export { ConfirmDialog } from "./confirm-dialog";
 export { DateTimeDialog, DateTimeField } from "./date-time-field";
+export { DiscardGuard } from "./discard-guard";
 export { FareTable } from "./fare-table";
 export { Field, fieldBox, FieldError } from "./field";
 export { goBack } from "./header";
