@@ -32,6 +32,11 @@ export const limits = {
   slowCallSeconds: 15,
 
   trustedContacts: 5,
+  messagesPerThread: 200,
+  ticketsPerHour: 10,
+  emergencyLinkHours: 6,
+  answerMinutes: 2,
+  checkInMinutes: 15,
   savedPlaces: 20,
   passengers: 9,
   rooms: 5,

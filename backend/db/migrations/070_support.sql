@@ -13,6 +13,7 @@ create table tickets (
   driver_id uuid references drivers,
   driver jsonb,
   text text not null,
+  client_key text,
   status text not null default 'open',
   awaits_staff boolean not null default true,
   unread_by_rider boolean not null default false,
@@ -40,7 +41,7 @@ create table emergencies (
   cause text not null,
   -- The rider's own phone: {lat, lng, at}.
   position jsonb,
-  -- The contacts who were sent the present link.
+  -- The phone numbers that were sent the present link.
   told jsonb not null default '[]',
   link_ends_at timestamptz not null,
   waiting_since timestamptz not null,

@@ -7,7 +7,8 @@ import { findUser } from "../accounts/queries.mjs";
 import { userSchema, userView } from "../accounts/schemas.mjs";
 import { keepAccount, requestDeletion } from "./deletion.mjs";
 
-const openToLeavers = ["/api/me/deletion", "/api/auth/sign-out"];
+const emergencyCalls = ["/api/support/tickets", "/api/support/tickets/:id/replies", "/api/support/position"];
+const openToLeavers = ["/api/me/deletion", "/api/auth/sign-out", ...emergencyCalls];
 
 const dataSchema = z
   .object({ about: z.string(), exportedAt: moment, profile: userSchema })

@@ -1,0 +1,59 @@
+import { randomUUID } from "node:crypto";
+import { tellRider, tellStaff } from "../../realtime.mjs";
+import { Refusal } from "../../refusal.mjs";
+import { randomReadable } from "../../secrets.mjs";
+import { findUser } from "../accounts/queries.mjs";
+import { checkRoom } from "../chat/thread.mjs";
+import { insertReply, insertTicket, listReplies, updateTicket } from "./queries.mjs";
+
+const REFERENCE_LENGTH = 6;
+
+export async function announce(tx, { id, userId, type }) {
+  await tellRider(tx, userId, "support", id);
+  await tellStaff(tx, type === "emergency" ? "emergencies" : "tickets", id);
+}
+
+export async function createTicket({ clock }, tx, fields) {
+  const ticket = await insertTicket(tx, {
+    ...fields,
+    reference: randomReadable(REFERENCE_LENGTH),
+    createdAt: clock.now()
+  });
+  await announce(tx, ticket);
+  return ticket;
+}
+
+/** A closed app hears nothing, so the first answer to a ticket is also announced by SMS. */
+async function textFirstAnswer({ outbox }, tx, { userId, reference }) {
+  const { phone, language } = await findUser(tx, userId);
+  if (phone)
+    await outbox.sms(tx, {
+      to: phone,
+      template: "support:answered",
+      values: { reference },
+      language,
+      userId
+    });
+}
+
+export async function addReply(services, tx, ticket, reply) {
+  if (ticket.closedAt) throw new Refusal(409, "support:ticketClosed");
+  const earlier = await listReplies(tx, ticket.id);
+  checkRoom(earlier, reply.sender);
+
+  const byStaff = reply.sender === "staff";
+  await insertReply(tx, { ...reply, id: randomUUID(), ticketId: ticket.id, at: services.clock.now() });
+  await updateTicket(tx, ticket.id, {
+    awaitsStaff: !byStaff,
+    unreadByRider: byStaff || ticket.unreadByRider
+  });
+  if (byStaff && !earlier.some(({ sender }) => sender === "staff"))
+    await textFirstAnswer(services, tx, ticket);
+  await announce(tx, ticket);
+  return ticket;
+}
+
+export async function closeTicket({ clock }, tx, ticket) {
+  await updateTicket(tx, ticket.id, { status: "closed", awaitsStaff: false, closedAt: clock.now() });
+  await announce(tx, ticket);
+}
