@@ -1,6 +1,7 @@
 import { travelTitle } from "@payana/common/travel.js";
 import { quirkyHotels } from "../../dev/partners/hotels.mjs";
 import { quirkEndings } from "../../dev/partners/journeys.mjs";
+import { times } from "./caller.mjs";
 
 export const asha = { name: "Asha Rao", age: 34, gender: "female" };
 
@@ -44,3 +45,16 @@ export const actsThen = (fault) => (call) => {
   call.answer();
   return fault(call);
 };
+
+/** Answers a flight search so that the three partners give `count` different flights between them. */
+export const withResultCount =
+  (count) =>
+  ({ partnerId, answer }) => {
+    const { results } = answer();
+    const turn = ["sarathi", "pankh", "raahi"].indexOf(partnerId);
+    const flights = times(count, (index) => ({
+      ...results[index % results.length],
+      number: String(1000 + index)
+    }));
+    return { results: flights.filter((_, index) => index % 3 === turn) };
+  };
