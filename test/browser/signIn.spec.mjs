@@ -37,8 +37,11 @@ test("acceptance 1: a phone number and its code lead to the profile step, Home a
 
   await expect(page.getByRole("tab", { name: "Home", selected: true })).toBeVisible();
   await page.getByRole("tab", { name: "Bookings" }).click();
+  await expect(page.getByText("No bookings yet")).toBeVisible();
   await expectAccessible(page);
   await shot("bookings-empty");
+  await press(page, "Book");
+  await expect(page.getByRole("tab", { name: "Home", selected: true })).toBeVisible();
 });
 
 test("a friend's link, an email sign-in and a phone added later make one referred rider", async ({

@@ -24,11 +24,16 @@ export const queryClient = new QueryClient({
   }
 });
 
+export const firstPageOnly = (data) =>
+  data?.pageParams ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+
 export const persistOptions = {
   persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "payana.cache", throttleTime: 250 }),
   maxAge: Infinity,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
+    // Android cannot read back an entry of more than 2 MB.
+    serializeData: firstPageOnly,
     // A failed refresh leaves the last answer in place, and that is just when it is needed.
     shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.keep) && state.data !== undefined
   }

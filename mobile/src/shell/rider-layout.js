@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { useBookings } from "@/screens/bookings/use-bookings";
 import { useLiveUpdates } from "./use-live-updates";
 import { useProfileSync } from "./use-profile-sync";
 import { useStackOptions } from "./use-stack-options";
@@ -7,6 +8,7 @@ import { useStackOptions } from "./use-stack-options";
 export function RiderLayout() {
   useLiveUpdates();
   useProfileSync();
+  useBookings();
 
   return <Stack screenOptions={useStackOptions()} />;
 }

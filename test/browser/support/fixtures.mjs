@@ -3,8 +3,9 @@ import { test as base, expect } from "@playwright/test";
 import { serveApp, startBackendFor } from "./servers.mjs";
 import { takeShots } from "./shots.mjs";
 
-// Chromium itself logs each refusal and lost connection, and tests cause both on purpose.
-const networkNoise = /^Failed to load resource: (net::|.* status of 4)|^WebSocket connection to/;
+// Chromium and the map's tile loader log each refusal and lost connection, and tests cause both on purpose.
+const networkNoise =
+  /^Failed to load resource: (net::|.* status of 4)|^WebSocket connection to|^TypeError: Failed to fetch/;
 
 function prepareDevice({ appUrl, apiUrl, state }) {
   if (location.origin !== appUrl) return;

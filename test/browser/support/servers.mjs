@@ -26,6 +26,7 @@ async function freePort() {
 export async function startBackendFor(appUrl, { settings, ...options } = {}) {
   const port = await freePort();
   return startBackend({
+    demoMap: true,
     ...options,
     settings: { PORT: String(port), PUBLIC_URL: `http://${host}:${port}`, CORS_ORIGINS: appUrl, ...settings }
   });
