@@ -1,0 +1,1 @@
+export { HotelSearchScreen as default } from "@/screens/hotels/hotel-search-screen";

@@ -1,0 +1,1 @@
+export { HotelResultsScreen as default } from "@/screens/hotels/hotel-results-screen";

@@ -1,0 +1,1 @@
+export { JourneySearchScreen as default } from "@/screens/travel/journey-search-screen";

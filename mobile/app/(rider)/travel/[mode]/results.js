@@ -1,0 +1,1 @@
+export { JourneyResultsScreen as default } from "@/screens/travel/journey-results-screen";

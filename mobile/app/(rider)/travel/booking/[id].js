@@ -1,0 +1,1 @@
+export { TravelBookingScreen as default } from "@/screens/travel/travel-booking-screen";
