@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { creditFirstRide } from "../../backend/features/referrals/royalty.mjs";
 import { newRider } from "./riders.mjs";
+import { kmSouth } from "./rides.mjs";
+
+export const thousandRupeeTrip = { destination: kmSouth(55.89) };
 
 export const bankDetails = { holderName: "Asha Rao", accountNumber: "001234567890", bankCode: "HDFC0001234" };
 
