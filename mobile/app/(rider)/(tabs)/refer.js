@@ -1,6 +1,1 @@
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
-
-export default function Route() {
-  return <Screen title={useTranslation().t("app:tabs.refer")} />;
-}
+export { ReferScreen as default } from "@/screens/referrals/refer-screen";

@@ -1,0 +1,1 @@
+export { BankAccountScreen as default } from "@/screens/referrals/bank-account-screen";
