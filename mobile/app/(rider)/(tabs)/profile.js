@@ -1,6 +1,1 @@
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
-
-export default function Route() {
-  return <Screen title={useTranslation().t("app:tabs.profile")} />;
-}
+export { ProfileScreen as default } from "@/screens/profile/profile-screen";
