@@ -1,14 +1,13 @@
-import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
-import { gunzip, gzipSync } from "node:zlib";
+import { gunzip } from "node:zlib";
 import { MAX_TILE_ZOOM } from "@payana/common/mapStyle.js";
 import * as z from "zod";
 import { route } from "../../http/route.mjs";
 import { latitude, longitude, point } from "../../http/schemas.mjs";
-import { followMap, tileFile } from "./activeMap.mjs";
+import { followMap } from "./activeMap.mjs";
+import { readTile } from "./tiles.mjs";
 
-const EMPTY_TILE = gzipSync("");
 const inflate = promisify(gunzip);
 
 const area = z.object({
@@ -23,13 +22,6 @@ const tileAddress = z.object({
   x: upTo(2 ** MAX_TILE_ZOOM),
   y: upTo(2 ** MAX_TILE_ZOOM)
 });
-
-// Only tiles with something on them are stored.
-const readTile = (map, address) =>
-  readFile(tileFile(map.tilesDir, address)).catch((error) => {
-    if (error.code === "ENOENT") return EMPTY_TILE;
-    throw error;
-  });
 
 export function addMapRoutes(api, services) {
   const currentMap = followMap(services);

@@ -5,6 +5,7 @@ import { MAX_TILE_ZOOM } from "@payana/common/mapStyle.js";
 import { group, groups } from "d3-array";
 import GeoJSONVT from "geojson-vt";
 import { tileFile } from "../activeMap.mjs";
+import { tileColumn, tileRow } from "../tiles.mjs";
 import { boundsOf, pointsOf } from "./shapes.mjs";
 
 // Each tile at a band's first zoom is cut by itself, so memory does not hold every tile of the map.
@@ -17,16 +18,13 @@ const EXTENT = 4096;
 const BUFFER = 64;
 const LINE = 2;
 
-const column = (lng, z) => ((lng + 180) / 360) * 2 ** z;
-const row = (lat, z) => (0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)) * 2 ** z;
-
 function* tilesUnder(drawings, z) {
   const first = (at) => Math.max(0, Math.floor(at - BUFFER / EXTENT));
   const last = (at) => Math.min(2 ** z - 1, at + BUFFER / EXTENT);
   for (const drawing of drawings) {
     const { south, west, north, east } = boundsOf([drawing.shape]);
-    for (let x = first(column(west, z)); x <= last(column(east, z)); x++) {
-      for (let y = first(row(north, z)); y <= last(row(south, z)); y++) yield { x, y, drawing };
+    for (let x = first(tileColumn(west, z)); x <= last(tileColumn(east, z)); x++) {
+      for (let y = first(tileRow(north, z)); y <= last(tileRow(south, z)); y++) yield { x, y, drawing };
     }
   }
 }
