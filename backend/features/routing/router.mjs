@@ -4,7 +4,7 @@ import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
 import { createGate } from "../../http/capacity.mjs";
 import { Refusal } from "../../refusal.mjs";
-import { activeMap } from "../maps/activeMap.mjs";
+import { followMap } from "../maps/activeMap.mjs";
 import { readSlowdowns } from "../traffic/queries.mjs";
 import { hourOfWeek } from "../traffic/slowdowns.mjs";
 import { travelSeconds } from "../traffic/travelTime.mjs";
@@ -22,6 +22,7 @@ const REMEMBERED_POLYLINE_CHARACTERS = 2_000_000;
  */
 export function openRouter({ config, clock, db, zone }) {
   checkPlatform();
+  const currentMap = followMap({ config, db });
   const threads = pLimit(AT_ONCE);
   const gate = createGate({ atOnce: AT_ONCE, mostWaiting: MOST_WAITING });
   const slowdownsByMinute = new LRUCache({
@@ -36,7 +37,9 @@ export function openRouter({ config, clock, db, zone }) {
   });
 
   async function roadThrough(points, live) {
-    const map = await activeMap({ db, config });
+    const map = await currentMap().catch((error) => {
+      if (!(error instanceof Refusal)) throw error;
+    });
     if (!map) return null;
     const key = `${map.id} ${points.map(formatPoint)}`;
     const search = () => threads(() => findRoad(map.graphDir, points));

@@ -3,6 +3,7 @@ import { HOUR, MINUTE } from "@payana/common/durations.js";
 const WEEK_HOURS = 7 * 24;
 // 1 January 1970 was a Thursday.
 const EPOCH_HOUR = 3 * 24;
+const FEWEST_TRIPS = 3;
 const TRIPS_TO_MATCH_START = 10;
 
 // prettier-ignore
@@ -33,7 +34,7 @@ export function slowdownAt(slowdowns, hour) {
 /** Moves each hour towards its trips' median: a little for a few trips, nearly all the way for many. */
 export function withLearned(hours) {
   const slowdowns = [...STARTING_SLOWDOWNS];
-  for (const { hour, slowdown, trips } of hours) {
+  for (const { hour, slowdown, trips } of hours.filter(({ trips }) => trips >= FEWEST_TRIPS)) {
     slowdowns[hour] += ((slowdown - slowdowns[hour]) * trips) / (trips + TRIPS_TO_MATCH_START);
   }
   return slowdowns;
