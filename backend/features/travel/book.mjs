@@ -51,7 +51,8 @@ async function storeBooking(services, tx, { id, userId, offer, checked, travelle
 export async function book(services, request) {
   const offer = readQuote(services, request.body.quote);
   const travellers = travellersFor(offer, request.body.travellers);
-  // A repeat must find its booking even if the first try took the last seat, so a bad check counts only in `create`.
+  // A repeat must find its booking even if the first try took the last seat,
+  // so a failed check counts only when there is something to create.
   const [check] = await Promise.allSettled([checkOffer(services, offer)]);
 
   const { booking, isNew } = await createOnce(services, request, {

@@ -9,8 +9,8 @@ export function createFeature(services) {
   const views = (bookings) => bookings.map((booking) => bookingView(services, booking));
 
   return {
-    routes(api) {
-      addSearchRoutes(api, services);
+    async routes(api) {
+      await addSearchRoutes(api, services);
       addBookingRoutes(api, services);
       addStaffRoutes(api, services);
     },

@@ -3,7 +3,7 @@ import { isBookableDate } from "@payana/common/travelInputs.js";
 import { InvalidInput, Refusal } from "../../refusal.mjs";
 import { hashToken } from "../../secrets.mjs";
 import { askEveryPartner, askPartner } from "./partners.mjs";
-import { answersSearch, cheapestOfEach, identityOf } from "./results.mjs";
+import { answersSearch, cheapestOfEach, identityOf, leniencyOf } from "./results.mjs";
 
 const QUOTE = "travelQuote";
 
@@ -25,24 +25,30 @@ export async function searchOffers(services, search) {
     throw new InvalidInput(dateField, "input:travelDate");
   }
 
+  function withQuotes(result, partner) {
+    const resultId = resultIdOf(mode, result);
+    const offer = { mode, party, rooms, resultId, partnerId: partner.id };
+    const quoteFor = (option) =>
+      secrets.sign(QUOTE, {
+        ...offer,
+        optionId: option.id,
+        price: option.price,
+        leniency: leniencyOf(option)
+      });
+    const options = result.options.map((option) => ({ ...option, quote: quoteFor(option) }));
+    return { ...result, id: resultId, partnerName: partner.name, options };
+  }
+
+  // Each answer is worked on as it comes, while the slower partners are still thinking.
   const { rows, partial } = await askEveryPartner(services, mode, async (partner) =>
     (await partner.search(search))
       .filter((result) => answersSearch(result, search, calendar))
-      .map((result) => ({ ...result, partnerId: partner.id, partnerName: partner.name }))
+      .map((result) => withQuotes(result, partner))
   );
-
-  function withQuotes(result) {
-    const resultId = resultIdOf(mode, result);
-    const offer = { mode, party, rooms, resultId, partnerId: result.partnerId };
-    const quoteFor = ({ id, price }) => secrets.sign(QUOTE, { ...offer, optionId: id, price });
-    const options = result.options.map((option) => ({ ...option, quote: quoteFor(option) }));
-    return { ...result, id: resultId, options };
-  }
-
-  return { results: cheapestOfEach(mode, rows).map(withQuotes), partial };
+  return { results: cheapestOfEach(rows), partial };
 }
 
-/** Gives the offer as it stands now, unless it has gone, changed its times or risen in price. */
+/** Gives the offer as it stands now, unless it has gone, changed its times or terms, or risen in price. */
 export async function checkOffer(services, offer) {
   const { mode, partnerId, optionId } = offer;
   const { result, partnerName } = await askPartner(services, partnerId, async (partner) => ({
@@ -51,9 +57,9 @@ export async function checkOffer(services, offer) {
   }));
   const option = result?.options.find(({ id }) => id === optionId);
   const salesEnd = mode === "hotel" ? result?.endAt : result?.startAt;
-  if (!option || resultIdOf(mode, result) !== offer.resultId || salesEnd <= services.clock.now()) {
-    throw new Refusal(409, "travel:offerGone");
-  }
+  const unchanged =
+    option && resultIdOf(mode, result) === offer.resultId && leniencyOf(option) >= offer.leniency;
+  if (!unchanged || salesEnd <= services.clock.now()) throw new Refusal(409, "travel:offerGone");
 
   const { price } = option;
   if (price > offer.price) {

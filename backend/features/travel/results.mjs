@@ -22,17 +22,18 @@ export function answersSearch(result, search, { now, dateOf }) {
 }
 
 /** Cheapest first, and each journey or stay once, from the partner that sells it for least. */
-export function cheapestOfEach(mode, results) {
+export function cheapestOfEach(results) {
   const byPrice = results
     .map((result) => ({ ...result, options: result.options.toSorted((a, b) => a.price - b.price) }))
     .sort((a, b) => a.options[0].price - b.options[0].price);
   const kept = new Map();
-  for (const result of byPrice) {
-    const identity = identityOf(mode, result);
-    if (!kept.has(identity)) kept.set(identity, result);
-  }
+  for (const result of byPrice) if (!kept.has(result.id)) kept.set(result.id, result);
   return [...kept.values()];
 }
+
+/** Ranks cancellation terms: no refund, then a refund less a fee, then free until ever later. */
+export const leniencyOf = ({ refundable, freeCancellationUntil }) =>
+  refundable ? Number(freeCancellationUntil ?? 1) : 0;
 
 /** The same for the same people on the same journey or stay, in whatever order they were typed. */
 export const fingerprintOf = (resultId, travellers) =>

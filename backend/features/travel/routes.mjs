@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import { travelModes } from "@payana/common/travel.js";
 import { travelSearchInput } from "@payana/common/travelInputs.js";
 import * as z from "zod";
@@ -18,8 +19,9 @@ import { detailView } from "./views.mjs";
 // Each of these calls costs a partner one too.
 const rateLimit = { max: 60 };
 
-export function addSearchRoutes(api, services) {
+export async function addSearchRoutes(api, services) {
   const findLocations = createLocationFinder(services);
+  await api.register(compress, { global: false });
 
   api.get(
     "/travel/modes",
@@ -40,11 +42,15 @@ export function addSearchRoutes(api, services) {
 
   api.post(
     "/travel/search",
-    route("rider", "Search flights, buses, trains or hotels", {
-      body: travelSearchInput,
-      gives: schemas.resultsSchema,
-      rateLimit
-    }),
+    {
+      ...route("rider", "Search flights, buses, trains or hotels", {
+        body: travelSearchInput,
+        gives: schemas.resultsSchema,
+        rateLimit
+      }),
+      // Hundreds of results are close to a megabyte, and the rider may have one bar of signal.
+      compress: { encodings: ["gzip"] }
+    },
     ({ body }) => searchOffers(services, body)
   );
 }

@@ -128,6 +128,10 @@ test("a higher price is ordered only with the rider's consent", async () => {
 
 test.each([
   ["sold out", () => null],
+  [
+    "made non-refundable",
+    (result) => ({ ...result, options: [{ ...result.options[0], refundable: false }] })
+  ],
   ["retimed", (result) => ({ ...result, startAt: new Date(result.startAt - 30 * MINUTE) })]
 ])("a flight that is %s since the search is not ordered", async (_, change) => {
   partners.intercept({ price: ({ answer }) => ({ result: change(answer().result) }) });
