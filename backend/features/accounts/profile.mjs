@@ -36,11 +36,16 @@ async function joinAccounts(services, tx, newcomer, owner) {
   });
 }
 
+/** Alerts about the bank account follow the phone, so its move must not go unnoticed. */
+const warnOldPhone = ({ outbox }, tx, { id, phone, language }) =>
+  outbox.sms(tx, { to: phone, template: "accounts:phoneReplaced", language, userId: id });
+
 export const confirmAddress = (services, userId, address, code) =>
   withCode(services, challengeFor(userId, address), code, async (tx) => {
     const user = found(await lockUser(tx, userId));
     await lockName(tx, address.phone ?? address.email);
     const owner = await findUserByAddress(tx, address);
+    if (!owner && address.phone && user.phone) await warnOldPhone(services, tx, user);
     if (!owner || owner.id === userId) {
       return updateUser(tx, userId, address.phone ? address : { ...address, pendingEmail: null });
     }

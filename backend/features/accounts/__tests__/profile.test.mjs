@@ -1,7 +1,14 @@
 import { MINUTE } from "@payana/common/durations.js";
 import { expect, test } from "vitest";
 import { useBackend } from "../../../../test/support/backend.mjs";
-import { confirmEmail, lastCode, newPhone, newRider, signIn } from "../../../../test/support/riders.mjs";
+import {
+  confirmEmail,
+  lastCode,
+  lastMessage,
+  newPhone,
+  newRider,
+  signIn
+} from "../../../../test/support/riders.mjs";
 
 const backend = useBackend();
 
@@ -67,4 +74,12 @@ test("a rider can move to a free number but not to another account's", async () 
   await expect(addPhone(rider, other.user.phone)).rejects.toMatchObject({ code: "addressTaken" });
   const phone = newPhone();
   expect(await addPhone(rider, phone)).toMatchObject({ id: rider.user.id, phone });
+  expect((await lastMessage(backend, rider.user.phone)).text).toContain("moved to another phone");
+});
+
+test("an email account that holds something is not joined away", async () => {
+  const earlier = await newRider(backend);
+  const again = await signIn(backend, { email: "settled@example.com" });
+  await again.post("/me/places", { kind: "home", place: { lat: 12.93, lng: 77.58, label: "Jayanagar" } });
+  await expect(addPhone(again, earlier.user.phone)).rejects.toMatchObject({ code: "addressTaken" });
 });
