@@ -21,7 +21,7 @@ test("acceptance 10: a friend's first ride of ₹1,000 adds ₹50 and shows as q
   const rider = await newRider(backend);
   const code = rider.user.referralCode;
   const page = await openApp({ rider, path: "/refer" });
-  await expect(page.getByText("No referrals yet.")).toBeVisible();
+  await expect(page.getByText("No referrals yet")).toBeVisible();
   await shot("refer-empty");
 
   await button(page, "Share your code").click();

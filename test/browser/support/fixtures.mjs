@@ -5,7 +5,7 @@ import { takeShots } from "./shots.mjs";
 
 // Chromium and the map's tile loader log each refusal and lost connection, and tests cause both on purpose.
 const networkNoise =
-  /^Failed to load resource: (net::|.* status of 4)|^WebSocket connection to|^TypeError: Failed to fetch/;
+  /^Failed to load resource: (net::|.* status of 4)|^WebSocket (connection to|is already)|^TypeError: Failed to fetch/;
 
 function prepareDevice({ appUrl, apiUrl, state }) {
   if (location.origin !== appUrl) return;

@@ -17,7 +17,10 @@ function Progress({ balance }) {
   const percent = Math.min(100, Math.floor((balance * 100) / goal));
   const words = canWithdraw(balance)
     ? t("balance.ready")
-    : t("balance.toGo", { amount: formatMoney(goal - balance), goal: formatMoney(goal) });
+    : t(balance ? "balance.toGo" : "balance.empty", {
+        amount: formatMoney(goal - balance),
+        goal: formatMoney(goal)
+      });
 
   return (
     <View style={styles.progress}>

@@ -1,7 +1,8 @@
 import Share2 from "lucide-react-native/icons/share-2";
+import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, PagedList, Screen, Section, Text } from "@/components";
+import { Button, EmptyState, PagedList, Screen, Section } from "@/components";
 import { space } from "@/design/tokens";
 import { useParts } from "@/device/parts";
 import { useAction } from "@/hooks/use-action";
@@ -33,11 +34,11 @@ export function ReferScreen() {
           <View style={styles.header}>
             <CodeCard code={code} />
             {summary && <BalanceCard balance={summary.balance} />}
-            {summary && <Section title={t("friends.title")} />}
+            {referrals.items.length > 0 && <Section title={t("friends.title")} />}
           </View>
         }
         renderItem={(referral) => <ReferralRow referral={referral} />}
-        empty={<Text tone="muted">{t("friends.none")}</Text>}
+        empty={<EmptyState icon={Users} title={t("friends.none")} text={t("friends.noneHint")} />}
       />
     </Screen>
   );

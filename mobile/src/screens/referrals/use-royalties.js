@@ -2,6 +2,7 @@ import { referralsApi } from "@payana/common/api/referrals.js";
 import { limits } from "@payana/common/limits.js";
 import { formatMoney } from "@payana/common/money.js";
 import { useQuery } from "@tanstack/react-query";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useAction } from "@/hooks/use-action";
 import { usePagedQuery } from "@/hooks/use-paged-query";
@@ -41,6 +42,8 @@ export const useSaveBankAccount = ({ form, onSaved }) =>
   useAction({
     run: ({ numberAgain, ...details }) => referrals.saveBankAccount(details),
     form,
+    // The form stays under that screen, with all that was typed.
+    onError: ({ code }) => code === "phoneNeeded" && router.navigate("/confirm-address?kind=phone"),
     onSuccess(answer) {
       queryClient.setQueryData(bankAccountKey, answer);
       onSaved();
