@@ -37,6 +37,7 @@ export const limits = {
   emergencyLinkHours: 6,
   answerMinutes: 2,
   checkInMinutes: 15,
+  checkInReminderMinutes: 5,
   savedPlaces: 20,
   passengers: 9,
   rooms: 5,

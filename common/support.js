@@ -19,3 +19,6 @@ export const holidayForm = z.object({
   day: z.iso.date("input:required").regex(/^2/, "input:required"),
   name: nameInput
 });
+
+/** `clockTime` reads like "04:30". */
+export const isNight = (clockTime) => clockTime >= nightHours.from || clockTime < nightHours.until;

@@ -13,6 +13,8 @@ const templates = {
   replaceOtp: "newOtp"
 };
 
+export const driverInWords = (driver) => [driver?.name, driver?.vehicle?.plate].filter(Boolean).join(", ");
+
 export async function sendNotice({ clock, outbox, zone }, tx, { ride, action }) {
   if (!templates[action]) return;
   const { id: userId, phone, email, pendingEmail, language } = await findUser(tx, ride.userId);
@@ -26,7 +28,7 @@ export async function sendNotice({ clock, outbox, zone }, tx, { ride, action }) 
     values: {
       otp,
       reference,
-      driver: [driver?.name, driver?.vehicle?.plate].filter(Boolean).join(", "),
+      driver: driverInWords(driver),
       time: zone.time(language).dateTime(startAt)
     }
   });

@@ -5,19 +5,29 @@ import { hashToken, randomToken } from "../../secrets.mjs";
 import { flagRide } from "../rides/queries.mjs";
 import { endLinkTo, findLinkTo, insertLink } from "./queries.mjs";
 
-/** The link to a `rideId` or an `emergencyId`, made on first use. The caller holds that subject's lock. */
-export async function linkTo({ clock, config, secrets }, tx, subject) {
-  const known = await findLinkTo(tx, subject);
-  const token = known ? secrets.unseal(known.sealedToken) : randomToken();
-  if (!known) {
-    await insertLink(tx, {
-      ...subject,
-      tokenHash: hashToken(token),
-      sealedToken: secrets.seal(token),
-      createdAt: clock.now()
-    });
-  }
-  return { token, url: config.publicUrl + pages.sharedTrip.replace(":token", token) };
+const linkOf = ({ config }, token) => ({
+  token,
+  url: config.publicUrl + pages.sharedTrip.replace(":token", token)
+});
+
+/** The link to a `rideId` or an `emergencyId`, or null. */
+export async function existingLinkTo(services, db, subject) {
+  const known = await findLinkTo(db, subject);
+  return known && linkOf(services, services.secrets.unseal(known.sealedToken));
+}
+
+/** The same, made on first use. The caller holds the subject's lock. */
+export async function linkTo(services, tx, subject) {
+  const existing = await existingLinkTo(services, tx, subject);
+  if (existing) return existing;
+  const token = randomToken();
+  await insertLink(tx, {
+    ...subject,
+    tokenHash: hashToken(token),
+    sealedToken: services.secrets.seal(token),
+    createdAt: services.clock.now()
+  });
+  return linkOf(services, token);
 }
 
 export async function shareRide(services, tx, ride) {

@@ -1,11 +1,13 @@
 import * as z from "zod";
 import { route } from "../../http/route.mjs";
 import { idParams } from "../../http/schemas.mjs";
-import { lockRide } from "../rides/queries.mjs";
+import { findRide, lockRide } from "../rides/queries.mjs";
 import { ridersOwn } from "../rides/riderActions.mjs";
-import { shareRide, stopSharing } from "./links.mjs";
+import { existingLinkTo, shareRide, stopSharing } from "./links.mjs";
 import { shared } from "./schemas.mjs";
 import { viewShared } from "./view.mjs";
+
+const link = z.object({ token: z.string(), url: z.string() });
 
 export function addSharingRoutes(api, services) {
   const onOwnRide =
@@ -17,9 +19,21 @@ export function addSharingRoutes(api, services) {
     "/bookings/:id/share",
     route("rider", "A link to the live trip, the same until sharing stops", {
       params: idParams,
-      gives: z.object({ token: z.string(), url: z.string() })
+      gives: link
     }),
     onOwnRide((tx, ride) => shareRide(services, tx, ride))
+  );
+
+  api.get(
+    "/bookings/:id/share",
+    route("rider", "The trip's link, if it is shared", {
+      params: idParams,
+      gives: z.object({ link: link.nullable() })
+    }),
+    async ({ actor, params }) => {
+      const { id } = ridersOwn(await findRide(services.db, params.id), actor.id);
+      return { link: await existingLinkTo(services, services.db, { rideId: id }) };
+    }
   );
 
   api.delete(

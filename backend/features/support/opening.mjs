@@ -49,6 +49,7 @@ export async function openTicket(
   if (ongoing) return text ? addReply(services, tx, ongoing, { sender: "rider", text, clientKey }) : ongoing;
 
   const { count } = await countTicketsSince(tx, userId, before(services.clock.now(), HOUR));
-  if (count >= limits.ticketsPerHour) throw new Refusal(429, "support:tooManyTickets");
+  if (type !== "identityReport" && count >= limits.ticketsPerHour)
+    throw new Refusal(429, "support:tooManyTickets");
   return createTicket(services, tx, { id, userId, type, text, clientKey, ...about });
 }
