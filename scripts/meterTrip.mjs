@@ -37,5 +37,6 @@ await runCommand(async () => {
       process.exitCode = 1;
     }
   }
+  router?.close();
   await db?.close();
 });

@@ -8,10 +8,9 @@ import { followMap } from "../maps/activeMap.mjs";
 import { readSlowdowns } from "../traffic/queries.mjs";
 import { hourOfWeek } from "../traffic/slowdowns.mjs";
 import { travelSeconds } from "../traffic/travelTime.mjs";
-import { findRoad } from "./findRoad.mjs";
+import { startEngine } from "./engine.mjs";
 import { checkPlatform } from "./valhalla.mjs";
 
-// Valhalla works on libuv's four threads. One stays free for files, DNS and compression.
 const AT_ONCE = 3;
 const MOST_WAITING = 100;
 const REMEMBERED_POLYLINE_CHARACTERS = 2_000_000;
@@ -35,6 +34,18 @@ export function openRouter({ config, clock, db, zone }) {
     maxSize: REMEMBERED_POLYLINE_CHARACTERS,
     sizeCalculation: (road) => road.polyline.length + 100
   });
+  let newestMap;
+  let engine;
+
+  function engineFor(map) {
+    // A search that waited through an import must not bring the old map back.
+    if (!newestMap || map.id > newestMap.id) newestMap = map;
+    if (!engine?.serves(newestMap.graphDir)) {
+      engine?.close();
+      engine = startEngine(newestMap.graphDir);
+    }
+    return engine;
+  }
 
   async function roadThrough(points, live) {
     const map = await currentMap().catch((error) => {
@@ -42,7 +53,7 @@ export function openRouter({ config, clock, db, zone }) {
     });
     if (!map) return null;
     const key = `${map.id} ${points.map(formatPoint)}`;
-    const search = () => threads(() => findRoad(map.graphDir, points));
+    const search = () => threads(() => engineFor(map).findRoad(points));
     const road = roads.get(key) ?? (await (live ? search() : gate(search)));
     if (road) roads.set(key, road);
     return road;
@@ -56,5 +67,5 @@ export function openRouter({ config, clock, db, zone }) {
     return { metres: road.metres, seconds: travelSeconds(road, hour, slowdowns), polyline: road.polyline };
   }
 
-  return { route, close: () => roads.clear() };
+  return { route, close: () => engine?.close() };
 }

@@ -1,3 +1,5 @@
+import { subscribe } from "node:diagnostics_channel";
+import { once } from "node:events";
 import { cp, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -17,6 +19,9 @@ import { checkPlatform } from "../valhalla.mjs";
 
 const backend = useBackend({ demoMap: true, openRouter });
 const route = (points, options) => backend.services.router.route(points, options);
+
+const children = [];
+subscribe("child_process", (started) => children.push(started.process));
 
 const koramangala = { lat: 12.9352, lng: 77.6245 };
 const indiranagar = { lat: 12.9784, lng: 77.6408 };
@@ -95,9 +100,17 @@ it("learns an hour's pace from completed trips, but not from rentals or a few lo
   expect(learnedNight).toBe(night);
 });
 
+it("starts another engine when one dies", async () => {
+  await route([koramangala, mgRoad]);
+  children.at(-1).kill("SIGKILL");
+  await once(children.at(-1), "exit");
+  expect((await route([indiranagar, mgRoad])).metres).toBeGreaterThan(3000);
+});
+
 it("serves nowhere without a map, and takes up a new one without a restart", async () => {
   const map = await activeMap(backend.services);
   const before = await route([mgRoad, koramangala]);
+  const oldEngine = children.at(-1);
   await backend.db.row(sql`delete from maps`);
   await expect(route([mgRoad, koramangala])).rejects.toMatchObject(NOT_SERVED);
 
@@ -106,6 +119,7 @@ it("serves nowhere without a map, and takes up a new one without a restart", asy
   await cp(map.folder, folder, { recursive: true });
   await insertMap(backend.db, { ...map, folder });
   expect(await route([mgRoad, koramangala])).toEqual(before);
+  await expect.poll(() => oldEngine.exitCode, { timeout: 10_000 }).toBe(0);
 });
 
 it("names a platform that it cannot run on", () =>
