@@ -1,8 +1,7 @@
+import { EMERGENCY_NUMBER } from "@payana/common/emergencyNumber.js";
 import { Phone } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../ui/Button.jsx";
-
-const EMERGENCY_NUMBER = "112";
 
 export function CallPolice() {
   const { t } = useTranslation("ui");

@@ -1,6 +1,7 @@
 import { SECOND, secondsBetween } from "@payana/common/durations.js";
 import { codeInput } from "@payana/common/inputs.js";
 import { limits } from "@payana/common/limits.js";
+import { formatPhone } from "@payana/common/phones.js";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,7 +26,7 @@ export function CodeStep({ channel, sentTo, verify, resend, onBack }) {
   return (
     <div className="stack tight">
       <Form form={form} action={t("common:continue")}>
-        <p className="soft">{t("signIn.sent", { address: sentTo })}</p>
+        <p className="soft">{t("signIn.sent", { address: formatPhone(sentTo) })}</p>
         <Field
           label={t("signIn.code")}
           inputMode="numeric"

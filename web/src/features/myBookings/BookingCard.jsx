@@ -1,7 +1,8 @@
 import { formatMoney } from "@payana/common/money.js";
 import { pages } from "@payana/common/pages.js";
+import { openStatuses } from "@payana/common/rides.js";
 import { rideKindLine, rideTitle } from "@payana/common/rideWords.js";
-import { travelTitle } from "@payana/common/travel.js";
+import { liveTravelStatuses, travelTitle } from "@payana/common/travel.js";
 import { BedDouble, Bus, CarTaxiFront, KeyRound, Plane, TrainFront } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
@@ -32,7 +33,7 @@ const Summary = ({ booking, icon, title, lines, price, ...card }) => (
       ))}
     </div>
     <div className={styles.outcome}>
-      <strong className="figure">{formatMoney(price)}</strong>
+      {price !== null && <strong className="figure">{formatMoney(price)}</strong>}
       <StatusBadge booking={booking} />
     </div>
   </Card>
@@ -49,7 +50,7 @@ function RideCard({ booking }) {
       icon={icons[booking.kind]}
       title={rideTitle(t, booking)}
       lines={[`${clock.time(booking.startAt)} · ${rideKindLine(t, booking)}`]}
-      price={booking.finalFare ?? booking.estimateFare}
+      price={openStatuses.includes(booking.status) ? booking.estimateFare : booking.finalFare}
     />
   );
 }
@@ -72,7 +73,7 @@ function TicketCard({ booking }) {
         reference && t("ticket.reference", { reference }),
         t(status === "failed" ? "ticket.notCharged" : "ticket.inApp")
       ]}
-      price={price}
+      price={liveTravelStatuses.includes(status) ? price : null}
     />
   );
 }

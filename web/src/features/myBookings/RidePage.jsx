@@ -1,7 +1,7 @@
 import { formatMoney } from "@payana/common/money.js";
 import { firstName } from "@payana/common/names.js";
 import { pages } from "@payana/common/pages.js";
-import { cancellableStatuses, shownStatus } from "@payana/common/rides.js";
+import { cancellableStatuses, openStatuses, shownStatus } from "@payana/common/rides.js";
 import { rideTitle } from "@payana/common/rideWords.js";
 import { formatDuration } from "@payana/common/units.js";
 import { ChevronLeft } from "lucide-react";
@@ -47,6 +47,7 @@ function Ride({ ride }) {
   const { t } = useTranslation("myBookings");
   const live = useLive(ride);
   const { polyline, pickup, stops, destination, status } = ride;
+  const over = !openStatuses.includes(status);
 
   return (
     <MapLayout
@@ -61,7 +62,7 @@ function Ride({ ride }) {
     >
       <PageTitle>{rideTitle(t, ride)}</PageTitle>
       <div className="row wrap spread">
-        <Link className={styles.back} href={ride.endedAt ? `${pages.bookings}?tab=past` : pages.bookings}>
+        <Link className={styles.back} href={over ? `${pages.bookings}?tab=past` : pages.bookings}>
           <ChevronLeft size={20} />
           {t("detail.back")}
         </Link>
@@ -70,9 +71,9 @@ function Ride({ ride }) {
       <Headline ride={ride} live={live} />
       {ride.driver && <RideDriver ride={ride} />}
       <RideFacts ride={ride} />
-      {!["cancelled", "noDriver"].includes(status) && <RideFare ride={ride} />}
+      {(!over || ride.final) && <RideFare ride={ride} />}
       {cancellableStatuses.includes(status) && <CancelRide ride={ride} />}
-      {ride.endedAt && <BookAgain ride={ride} />}
+      {over && <BookAgain ride={ride} />}
     </MapLayout>
   );
 }

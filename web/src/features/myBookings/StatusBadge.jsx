@@ -9,7 +9,7 @@ const tones = {
   arriving: "info",
   started: "info",
   confirmed: "success",
-  completed: "success",
+  completed: "info",
   paid: "success",
   noDriver: "danger",
   failed: "danger"

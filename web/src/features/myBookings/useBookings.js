@@ -1,6 +1,6 @@
 import { SECOND } from "@payana/common/durations.js";
 import { limits } from "@payana/common/limits.js";
-import { openStatuses } from "@payana/common/rides.js";
+import { hasNews, isWorthPolling } from "@payana/common/liveRide.js";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useAgedFix } from "../../hooks/useAgedFix.js";
@@ -25,18 +25,15 @@ export function useRide(id) {
   return useQuery({ queryKey: ["bookings", "ride", id], queryFn: () => rides.find(id) });
 }
 
-const canChange = ({ status, paidAt }) =>
-  openStatuses.includes(status) || (status === "completed" && !paidAt);
-
 /** Polls the small part of a ride that moves, and fetches the rest again only when it has changed. */
 export function useLive(ride) {
   const { data: live = ride.live, dataUpdatedAt } = useQuery({
     queryKey: ["bookings", "live", ride.id],
     queryFn: () => rides.poll(ride.id),
-    refetchInterval: canChange(ride) && limits.pollSeconds * SECOND
+    refetchInterval: isWorthPolling(ride) && limits.pollSeconds * SECOND
   });
 
-  const behind = live.version !== ride.live.version || live.routeVersion !== ride.live.routeVersion;
+  const behind = hasNews(live, ride);
   useEffect(() => {
     if (behind)
       queryClient.invalidateQueries({ queryKey: ["bookings", "ride", ride.id] }, { cancelRefetch: false });

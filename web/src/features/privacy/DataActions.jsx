@@ -45,7 +45,7 @@ export function DataActions() {
         <ConfirmDialog
           title={t("deleting.question")}
           confirmLabel={t("deleting.confirm")}
-          keepLabel={t("account.keep.action")}
+          keepLabel={t("site:account.keep.action")}
           onConfirm={leave}
           onClose={() => setAsking(false)}
         >

@@ -1,3 +1,4 @@
+import { withDriverStatuses } from "@payana/common/rides.js";
 import { formatDuration } from "@payana/common/units.js";
 import { Siren } from "lucide-react";
 import { useTranslation } from "react-i18next";
@@ -23,7 +24,7 @@ function TripDetails({ trip, name, fresh }) {
         <h2 className="toned" aria-live="polite">
           {timed ? t(`eta.${status}`, { eta: formatDuration(t, etaSeconds) }) : t(`stage.${status}`)}
         </h2>
-        <RideSteps status={status} />
+        {withDriverStatuses.includes(status) && <RideSteps status={status} />}
       </div>
       {driver && (
         <DriverCard driver={driver} vehicle={vehicle}>
@@ -35,8 +36,9 @@ function TripDetails({ trip, name, fresh }) {
   );
 }
 
-export function LiveTrip({ shared: { sos, riderName: name, trip, position }, receivedAt }) {
+export function LiveTrip({ shared: { sos, riderName, trip, position }, receivedAt }) {
   const { t } = useTranslation("sharedTrip");
+  const name = riderName ?? t("unnamed");
   const fix = useAgedFix(position, receivedAt);
   const marker = fix?.source === "rider" ? { person: fix } : { car: fix };
   const { polyline, pickup, stops, destination } = trip ?? {};
