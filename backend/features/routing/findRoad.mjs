@@ -1,6 +1,8 @@
 import { FREE_SPEEDS, roadWithSpeed } from "../traffic/roads.mjs";
 import { actorFor } from "./valhalla.mjs";
 
+export const FARTHEST_ROAD_METRES = 1000;
+
 const KMH_PER_MS = 3.6;
 
 // Valhalla's error codes.
@@ -10,7 +12,7 @@ const NO_ROAD_NEARBY = 171;
 const NO_PATH = 442;
 
 // Any road within the radius is as good as the nearest, which may be the wrong side of a divided road.
-const NEARBY_ROADS = { radius: 35, rank_candidates: false, search_cutoff: 1000 };
+const NEARBY_ROADS = { radius: 35, rank_candidates: false, search_cutoff: FARTHEST_ROAD_METRES };
 // Looks past a campus whose roads are cut off from the rest. It is too slow to try first.
 const WELL_JOINED_ROADS = { ...NEARBY_ROADS, minimum_reachability: 1500 };
 
