@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { useBookings } from "@/screens/bookings/use-bookings";
+import { useResumeRide } from "@/screens/home/current-ride";
 import { useLiveUpdates } from "./use-live-updates";
 import { useProfileSync } from "./use-profile-sync";
 import { useStackOptions } from "./use-stack-options";
@@ -9,6 +10,7 @@ export function RiderLayout() {
   useLiveUpdates();
   useProfileSync();
   useBookings();
+  useResumeRide();
 
   return <Stack screenOptions={useStackOptions()} />;
 }

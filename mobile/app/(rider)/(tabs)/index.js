@@ -1,6 +1,1 @@
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
-
-export default function Route() {
-  return <Screen title={useTranslation().t("app:tabs.index")} />;
-}
+export { HomeScreen as default } from "@/screens/home/home-screen";

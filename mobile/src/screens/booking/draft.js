@@ -1,22 +1,45 @@
 import { emptyPlan } from "@payana/common/ridePlan.js";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 import { onSessionEnd } from "@/state/session";
+
+export const DEFAULT_CLASS = "mini";
 
 const blank = {
   ...emptyPlan,
-  vehicleClass: null,
+  vehicleClass: DEFAULT_CLASS,
   partySize: 1,
   riderCar: "",
   travelBookingId: null,
   pickTime: false
 };
 
-/** What the open booking form holds. With no pickup it starts at the device, with no class in the last one. */
-export const useDraft = create(() => blank);
+/** The choices of the last bookings that the next form starts with. */
+const habits = create(
+  persist(() => ({}), { name: "payana.habits", storage: createJSONStorage(() => AsyncStorage) })
+);
 
+/** A pickup chosen on Home in place of the device's own. It lasts for one booking. */
+export const useHomePickup = create(() => ({ pickup: null }));
+export const setHomePickup = (pickup) => useHomePickup.setState({ pickup });
+
+/** What the open booking form holds. */
+export const useDraft = create(() => blank);
 export const changeDraft = (changes) => useDraft.setState(changes);
 
-export const startDraft = (plan = {}) =>
-  changeDraft(Object.fromEntries(Object.entries(blank).map(([name, usual]) => [name, plan[name] ?? usual])));
+export function startDraft(plan = {}) {
+  const defaults = Object.entries({ ...blank, ...habits.getState() });
+  changeDraft(Object.fromEntries(defaults.map(([name, usual]) => [name, plan[name] ?? usual])));
+}
 
-onSessionEnd(startDraft);
+export function noteBooked({ kind, vehicleClass, transmission, riderCar }) {
+  habits.setState(kind === "taxi" ? { vehicleClass } : { transmission, riderCar: riderCar ?? "" });
+  setHomePickup(null);
+}
+
+onSessionEnd(() => {
+  habits.setState({}, true);
+  setHomePickup(null);
+  startDraft();
+});

@@ -7,5 +7,5 @@ import { startDraft } from "./draft";
  */
 export function planRide(plan = {}) {
   startDraft(plan);
-  router.push(plan.kind === "driverHire" ? "/driver-hire" : "/taxi");
+  router.navigate(plan.kind === "driverHire" ? "/driver-hire" : "/taxi");
 }

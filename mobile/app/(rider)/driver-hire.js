@@ -1,0 +1,1 @@
+export { DriverHireScreen as default } from "@/screens/booking/driver-hire-screen";

@@ -1,0 +1,1 @@
+export { StopsScreen as default } from "@/screens/booking/stops-screen";
