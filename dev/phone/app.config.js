@@ -1,7 +1,9 @@
-const productConfig = require("@payana/mobile/app.config.js");
+const { describeApp } = require("@payana/mobile/describe-app.cjs");
+
+const assets = "../../mobile/assets";
 
 module.exports = () => ({
-  ...productConfig(),
+  ...describeApp(process.env, assets),
   platforms: ["ios", "android", "web"],
-  web: { bundler: "metro", output: "single" }
+  web: { bundler: "metro", output: "single", favicon: `${assets}/splash.png` }
 });

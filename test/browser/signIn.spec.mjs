@@ -82,6 +82,31 @@ test("a friend's link, an email sign-in and a phone added later make one referre
   expect((await friend.get("/referrals")).referrals).toMatchObject([{ status: "joined" }]);
 });
 
+test("a slow call shows a spinner, then after 15 s a toast whose Retry finishes it", async ({
+  openApp,
+  shot
+}) => {
+  const page = await openApp();
+  await page.getByLabel("Mobile number").fill("9845077004");
+  // No test clock reaches a request's timer, so the next request is held and timed out by hand.
+  await page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (body && !globalThis.held) globalThis.held = this;
+      else send.call(this, body);
+    };
+  });
+  await press(page, "Continue");
+  await expect(page.getByRole("button", { name: "Continue" })).toHaveAttribute("aria-busy", "true");
+  await expect.poll(() => page.evaluate(() => globalThis.held?.timeout)).toBe(15_000);
+
+  await page.evaluate(() => globalThis.held.dispatchEvent(new ProgressEvent("timeout")));
+  await expect(page.getByText("This is taking too long.")).toBeVisible();
+  await shot("slow-call");
+  await press(page, "Retry");
+  await expect(page.getByText("Enter your code")).toBeVisible();
+});
+
 test.describe("on a device set to Hindi", () => {
   test.use({ locale: "hi-IN" });
 

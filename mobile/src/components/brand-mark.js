@@ -14,13 +14,13 @@ export function BrandMark({ size = 28 }) {
     >
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Path
-          d="M36 60V36q0-11 11-11h7a17 17 0 0 1 0 34h-3"
+          d="M35 58V36q0-11 11-11h7a17 17 0 0 1 0 34h-2"
           fill="none"
           stroke={colors.onAccent}
           strokeWidth={10}
           strokeLinecap="round"
         />
-        <Circle cx={36} cy={76} r={6.5} fill={colors.onAccent} />
+        <Circle cx={35} cy={74} r={6.5} fill={colors.onAccent} />
       </Svg>
     </LinearGradient>
   );

@@ -1,7 +1,6 @@
-import { once } from "node:events";
-import net from "node:net";
 import serveFiles from "@fastify/static";
 import Fastify from "fastify";
+import getPort from "get-port";
 import { startBackend } from "../../support/startBackend.mjs";
 import { appFolder } from "./build.mjs";
 
@@ -14,17 +13,9 @@ export async function serveApp() {
   return { url: await server.listen({ host, port: 0 }), close: () => server.close() };
 }
 
-async function freePort() {
-  const server = net.createServer().listen(0, host);
-  await once(server, "listening");
-  const { port } = server.address();
-  await once(server.close(), "close");
-  return port;
-}
-
 /** A backend whose links lead back to itself, so its port is chosen before it starts. */
 export async function startBackendFor(appUrl, { settings, ...options } = {}) {
-  const port = await freePort();
+  const port = await getPort({ host });
   return startBackend({
     demoMap: true,
     ...options,

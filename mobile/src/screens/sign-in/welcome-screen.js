@@ -1,23 +1,16 @@
-import { emailInput, nameInput, optionalInput, shortCodeInput } from "@payana/common/inputs.js";
+import { profileStepInput } from "@payana/common/inputs.js";
 import { useTranslation } from "react-i18next";
-import * as z from "zod";
 import { Button, FormInput, Screen } from "@/components";
 import { useAction } from "@/hooks/use-action";
 import { useCheckedForm } from "@/hooks/use-checked-form";
 import { accounts } from "@/services/http";
 import { endSession, setUser, useSession, useUser } from "@/state/session";
 
-const schema = z.object({
-  name: nameInput,
-  email: emailInput,
-  referredByCode: optionalInput(shortCodeInput)
-});
-
 export function WelcomeScreen() {
   const { t } = useTranslation("signIn");
   const user = useUser();
   const invitedByCode = useSession((session) => session.invitedByCode);
-  const form = useCheckedForm(schema, {
+  const form = useCheckedForm(profileStepInput, {
     name: "",
     email: user.email ?? "",
     referredByCode: invitedByCode ?? ""
