@@ -60,6 +60,7 @@ test("a flight is searched, filtered, booked once and cancelled", async ({
   await shot("travel-checkout");
   await press(page, /^Confirm/);
   await expect(page.getByText("Enter the age in years.")).toHaveCount(2);
+  await expect(page.getByLabel("Age", { exact: true }).first()).toBeFocused();
   await shot("travel-checkout-errors");
   await expectAccessible(page);
   await describePassenger(page, 1);

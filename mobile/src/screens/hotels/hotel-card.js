@@ -46,8 +46,8 @@ export function HotelCard({ hotel, nights, compared, onCompare }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, padding: 0 },
-  picture: { aspectRatio: 2.2 },
+  card: { gap: space.xs, padding: 0, boxShadow: "none" },
+  picture: { aspectRatio: 1.9 },
   name: { paddingHorizontal: space.md, paddingTop: space.sm },
   foot: { paddingHorizontal: space.md, paddingBottom: space.sm },
   price: { flex: 1 }

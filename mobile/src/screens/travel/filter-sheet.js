@@ -29,7 +29,7 @@ export function FilterSheet({ choices, filters, matches, onChange, onClose }) {
     if (!values.length) return null;
     return (
       <Section key={filter} title={t(`filters.${filter}`)} style={styles.group}>
-        <Row wrap gap={space.xs} style={styles.chips}>
+        <Row wrap gap={space.xxs}>
           {values.map((value) => chip(filter, value))}
         </Row>
       </Section>
@@ -52,4 +52,4 @@ export function FilterSheet({ choices, filters, matches, onChange, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: space.xxs }, chips: { rowGap: 0 }, show: { flex: 1 } });
+const styles = StyleSheet.create({ group: { gap: space.xxs }, show: { flex: 1 } });

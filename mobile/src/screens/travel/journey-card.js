@@ -12,7 +12,7 @@ export function JourneyCard({ search: { mode, passengers }, journey, onPress }) 
   const [cheapest] = journey.options;
 
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} style={styles.card}>
       <ListRow
         title={travelTitle(journey)}
         subtitle={dotted(cheapest.name, scarcityOf(t, cheapest))}
@@ -32,4 +32,4 @@ export function JourneyCard({ search: { mode, passengers }, journey, onPress }) 
   );
 }
 
-const styles = StyleSheet.create({ price: { alignItems: "flex-end" } });
+const styles = StyleSheet.create({ card: { boxShadow: "none" }, price: { alignItems: "flex-end" } });

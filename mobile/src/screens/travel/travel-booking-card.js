@@ -2,8 +2,8 @@ import { formatMoney } from "@payana/common/money.js";
 import { travelTitle } from "@payana/common/travel.js";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { Badge, Card, ListRow } from "@/components";
 import { useServiceTime } from "@/hooks/use-service";
+import { BookingCard } from "@/screens/bookings/booking-card";
 import { stateOf, stateTones } from "./booking-state";
 import { describeStay } from "./itinerary-card";
 import { daysSpanned, JourneyTimes } from "./journey-times";
@@ -17,10 +17,10 @@ export function TravelBookingCard({ booking }) {
   const { t } = useTranslation("travel");
   const time = useServiceTime();
   const state = stateOf(booking);
-  const detail =
-    mode === "hotel"
-      ? describeStay(t, { nights: daysSpanned(time, booking), rooms: summary.rooms })
-      : reference && `${t("booking.reference")} ${reference}`;
+  const stay =
+    mode === "hotel" && describeStay(t, { nights: daysSpanned(time, booking), rooms: summary.rooms });
+  const subtitle =
+    reference && !stay ? `${t("booking.reference")} ${reference}` : dotted(stay, formatMoney(booking.price));
 
   function open() {
     rememberBooking(booking);
@@ -28,14 +28,14 @@ export function TravelBookingCard({ booking }) {
   }
 
   return (
-    <Card onPress={open}>
-      <ListRow
-        icon={modeIcons[mode]}
-        title={travelTitle(summary)}
-        subtitle={dotted(detail, formatMoney(booking.price))}
-        right={<Badge label={t(`states.${state}.badge`)} tone={stateTones[state]} />}
-      />
+    <BookingCard
+      icon={modeIcons[mode]}
+      title={travelTitle(summary)}
+      subtitle={subtitle}
+      badge={{ label: t(`states.${state}.badge`), tone: stateTones[state] }}
+      onPress={open}
+    >
       {mode !== "hotel" && <JourneyTimes mode={mode} journey={{ ...summary, startAt, endAt }} />}
-    </Card>
+    </BookingCard>
   );
 }
