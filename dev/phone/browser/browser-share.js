@@ -13,6 +13,10 @@ export const browserShare = {
     await setStringAsync(message);
     showNotice("Copied. A phone opens its share sheet here.");
   },
+  async sms({ phones, message }) {
+    await setStringAsync(`${phones.join(", ")}: ${message}`);
+    showNotice("Copied. A phone opens its SMS app here.");
+  },
   file: async ({ name, mimeType, text }) => download(name, new Blob([text], { type: mimeType })),
   image: async ({ name, url }) => download(name, await (await fetch(url)).blob())
 };
