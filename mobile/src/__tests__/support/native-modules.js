@@ -1,7 +1,9 @@
-import { NativeModules } from "react-native";
+import { NativeModules, UIManager } from "react-native";
 
 // These libraries' own JavaScript runs. Only the native side that it looks for is left empty.
 for (const name of ["RNMapsAirModule", "RNCWebViewModule"]) NativeModules[name] = {};
+const { hasViewManagerConfig } = UIManager;
+UIManager.hasViewManagerConfig = (name) => name === "AIRGoogleMap" || hasViewManagerConfig(name);
 for (const name of ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"]) {
   NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
