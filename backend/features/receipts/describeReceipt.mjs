@@ -16,9 +16,9 @@ function factsOf(t, ride, time) {
     started: time.dateTime(ride.startedAt),
     ended: time.dateTime(ride.endedAt),
     estimated: usageOf(t, ride.estimate),
-    billed: usageOf(t, ride.final),
+    driven: usageOf(t, ride.final),
     driver: name,
-    car: ride.kind === "driverHire" ? ride.riderCar : `${vehicle.model} · ${vehicle.plate}`,
+    car: ride.kind === "driverHire" ? ride.riderCar : `${vehicle.plate} · ${vehicle.model}`,
     reference: ride.reference
   };
   return Object.entries(facts)

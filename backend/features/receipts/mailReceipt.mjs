@@ -18,8 +18,10 @@ const asText = layout("receipt.txt.mustache", { noEscape: true });
 
 async function attachmentsFor(services, { polyline }) {
   if (!polyline) return [];
-  const png = await drawRoute(decodePath(polyline), await activeMap(services));
-  return [{ filename: "route.png", cid: PICTURE_ID, content: png.toString("base64"), encoding: "base64" }];
+  const picture = await drawRoute(decodePath(polyline), await activeMap(services));
+  return [
+    { filename: "route.jpg", cid: PICTURE_ID, content: picture.toString("base64"), encoding: "base64" }
+  ];
 }
 
 /** Mails a ride's fare as it now stands, once for each amount. `email` is only ever a confirmed one. */

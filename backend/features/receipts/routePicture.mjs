@@ -50,7 +50,8 @@ async function drawBaseMap({ world, left, top }, map) {
       return { layers, left: x * size - left, top: y * size - top, size };
     })
   );
-  const inPaintOrder = ["park", "water", ...Object.keys(ROAD_WIDTHS)];
+  // From farther away, side streets are a haze that costs more to draw than all the rest.
+  const inPaintOrder = ["park", "water", ...(z === MAX_TILE_ZOOM ? ["street"] : []), "road", "highway"];
   return cross(
     inPaintOrder,
     tiles,
@@ -75,7 +76,7 @@ function drawPath({ world, left, top }, path) {
     </g>`;
 }
 
-/** A PNG of `path`, over our own tiles when there is a `map`. Mail apps do not show SVG. */
+/** A JPEG of `path`, over our own tiles when there is a `map`. Mail apps do not show SVG. */
 export const drawRoute = (path, map) =>
   oneAtATime(async () => {
     const frame = frameAround(path);
@@ -83,5 +84,5 @@ export const drawRoute = (path, map) =>
       <rect width="100%" height="100%" fill="${mapColors.land}"/>
       ${map ? await drawBaseMap(frame, map) : ""}${drawPath(frame, path)}
     </svg>`;
-    return sharp(Buffer.from(svg)).png({ colours: 64, effort: 1, dither: 0 }).toBuffer();
+    return sharp(Buffer.from(svg)).jpeg({ quality: 80, chromaSubsampling: "4:4:4" }).toBuffer();
   });

@@ -47,7 +47,10 @@ it("mails the estimate beside the final fare with the route, once, and again whe
   );
   expect(receipt.html).toContain("&lt;b&gt;Home&lt;/b&gt;");
   expect(receipt.html).not.toContain("<b>Home");
-  expect(await sharp(receipt.attachments[0].content).metadata()).toMatchObject({ format: "png", width: 960 });
+  expect(await sharp(receipt.attachments[0].content).metadata()).toMatchObject({
+    format: "jpeg",
+    width: 960
+  });
 
   await backend.db.transaction(async (tx) =>
     lowerFare(backend.services, tx, await lockRide(tx, ride.id), 200_00)
