@@ -8,8 +8,11 @@ export const insertLink = (tx, link) => tx.row(sql`insert into share_links ${col
 export const findLinkTo = (db, subject) =>
   db.row(sql`select sealed_token from share_links where ${follows(subject)}`);
 
-export const endLinkTo = (tx, subject) =>
-  tx.row(sql`update share_links set ride_id = null, emergency_id = null where ${follows(subject)}`);
+const endLinks = (tx, condition) =>
+  tx.row(sql`update share_links set ride_id = null, emergency_id = null where ${condition}`);
+
+export const endLinkTo = (tx, subject) => endLinks(tx, follows(subject));
+export const endLinksOf = (tx, userId) => endLinks(tx, sql`user_id = ${userId}`);
 
 export const findLinkByToken = (db, tokenHash) =>
   db.row(sql`
