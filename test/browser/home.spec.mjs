@@ -31,6 +31,8 @@ test("acceptance 2: with location denied a banner shows and the pickup can be ty
   await page.mouse.move(200, 150);
   await page.mouse.down();
   await page.mouse.move(200, 550, { steps: 3 });
+  // The hand slows before it lets go, or the map would be flung.
+  await page.mouse.move(200, 560, { steps: 10 });
   await page.mouse.up();
   await renamed;
   await shot("pin");

@@ -6,11 +6,13 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { ListRow, Text } from "@/components";
 import { colors, radii, space } from "@/design/tokens";
+import { useSmallScreen } from "@/hooks/use-small-screen";
 
 function VehiclePicture({ vehicleClass, faint }) {
+  const width = useSmallScreen().narrow ? 48 : 64;
   return (
     <View aria-hidden style={faint && styles.faint}>
-      <Svg width={64} height={32} viewBox={`0 0 ${vehicleBox.width} ${vehicleBox.height}`}>
+      <Svg width={width} height={width / 2} viewBox={`0 0 ${vehicleBox.width} ${vehicleBox.height}`}>
         {vehicleShapes[vehicleClass].map(({ part, d, fill }) => (
           <Path key={part} d={d} fill={fill} />
         ))}

@@ -7,11 +7,11 @@ import { useCheckedForm } from "@/hooks/use-checked-form";
 
 const promoForm = z.object({ code: shortCodeInput });
 
-export function PromoChip({ form: { plan, estimate, ask } }) {
+export function PromoChip({ form: { plan, estimate, ask }, plain }) {
   const { t } = useTranslation("booking");
   return (
     <Chip
-      icon={Tag}
+      icon={!plain && Tag}
       label={plan.promoCode ?? t("promo.short")}
       aria-label={[t("promo.label"), plan.promoCode].filter(Boolean).join(": ")}
       selected={estimate.data?.options.some(({ discount }) => discount > 0)}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components";
 import { space } from "@/design/tokens";
 import { useServiceTime } from "@/hooks/use-service";
+import { useSmallScreen } from "@/hooks/use-small-screen";
 import { changeDraft } from "./draft";
 import { PromoChip } from "./promo";
 
@@ -25,6 +26,7 @@ function Choice({ plan, field, value, label }) {
 export function TaxiChoices({ form }) {
   const { t } = useTranslation("booking");
   const time = useServiceTime();
+  const { narrow } = useSmallScreen();
   const { plan, ask } = form;
   const { bookingType, scheduledAt, returnAt } = plan;
 
@@ -63,13 +65,17 @@ export function TaxiChoices({ form }) {
         <Choice plan={plan} field="scheduledAt" value={null} label={t("now")} />
         <Chip
           role="radio"
-          icon={CalendarClock}
+          icon={!narrow && CalendarClock}
           label={scheduledAt ? time.dateTime(scheduledAt) : t("schedule")}
           selected={Boolean(scheduledAt)}
           onPress={() => ask("scheduledAt")}
         />
-        <Chip icon={Users} label={t("riders", { count: plan.partySize })} onPress={() => ask("partySize")} />
-        <PromoChip form={form} />
+        <Chip
+          icon={!narrow && Users}
+          label={t("riders", { count: plan.partySize })}
+          onPress={() => ask("partySize")}
+        />
+        <PromoChip form={form} plain={narrow} />
       </View>
     </View>
   );

@@ -7,8 +7,9 @@ import Plane from "lucide-react-native/icons/plane";
 import TrainFront from "lucide-react-native/icons/train-front";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { IconDisc, Tappable, Text } from "@/components";
+import { Icon, IconDisc, Tappable, Text } from "@/components";
 import { colors, radii, space } from "@/design/tokens";
+import { useSmallScreen } from "@/hooks/use-small-screen";
 
 const tiles = [
   { name: "taxi", icon: CarTaxiFront },
@@ -21,15 +22,16 @@ const tiles = [
 
 export function ServiceTiles({ onRide }) {
   const { t } = useTranslation("booking");
+  const { short } = useSmallScreen();
   return (
     <View style={styles.grid}>
       {tiles.map(({ name, icon, href }) => (
         <Tappable
           key={name}
           onPress={() => (href ? router.navigate(href) : onRide({ kind: name }))}
-          style={styles.tile}
+          style={[styles.tile, short && styles.flat]}
         >
-          <IconDisc icon={icon} />
+          {short ? <Icon icon={icon} tone="cyan" size={18} /> : <IconDisc icon={icon} />}
           <Text variant="small" bold centred>
             {t(`home.tiles.${name}`)}
           </Text>
@@ -49,5 +51,13 @@ const styles = StyleSheet.create({
     padding: space.xs,
     borderRadius: radii.card,
     backgroundColor: colors.wash
+  },
+  flat: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "center",
+    gap: 6,
+    borderRadius: radii.control
   }
 });
