@@ -1,6 +1,7 @@
-import { SECOND } from "@payana/common/durations.js";
+import { HOUR, SECOND } from "@payana/common/durations.js";
 import { formatMoney } from "@payana/common/money.js";
-import { actsThen, faults, findOffer, withResultCount } from "../support/travel.mjs";
+import { actsThen, bookTravel, faults, findOffer, withResultCount } from "../support/travel.mjs";
+import { openedRide, searchFor } from "./support/booking.mjs";
 import { expect, expectAccessible, pickDateTime } from "./support/fixtures.mjs";
 import { choose, chooseCity, chooseRoute, press, test } from "./support/travel.mjs";
 
@@ -163,4 +164,39 @@ test("a silent partner is owned up to, and of 500 flights only a screenful is dr
   await press(page, "Filters");
   await press(page, "Show 500 results");
   expect(await results(page).count()).toBeLessThan(40);
+});
+
+test("a flight gets its cab, and cancelling the flight asks about the cab", async ({
+  backend,
+  openApp,
+  rider,
+  shot
+}) => {
+  const ticket = await bookTravel(rider);
+  await bookTravel(rider, { mode: "hotel" });
+  const page = await openApp({ rider, path: "/bookings" });
+  await press(page, ticket.reference);
+  await press(page, /^Add a cab/);
+  await searchFor(page, "Nexus Mall");
+  await expect(page.getByText("Be there by")).toBeVisible();
+  await shot("travel-cab");
+  await press(page, "See cab fares");
+  await shot("travel-cab-fares");
+  await press(page, /^Confirm/);
+
+  const cab = await openedRide(page, rider);
+  expect(cab.destination.label).toBe("Kempegowda International Airport");
+  expect(new Date(ticket.startAt) - new Date(cab.scheduledAt)).toBeGreaterThan(3 * HOUR);
+  await openApp({ rider, path: "/bookings" });
+  await shot("travel-bookings");
+  await press(page, ticket.reference);
+  await expect(page.getByRole("button", { name: /^Your cab/ })).toContainText(
+    backend.services.zone.time().dateTime(cab.scheduledAt)
+  );
+
+  await cancelBooking(page);
+  await shot("travel-cab-question");
+  await press(page, "Cancel cab");
+  await expect(page.getByText("Your cab is cancelled")).toBeVisible();
+  expect((await rider.get(`/bookings/${cab.id}`)).status).toBe("cancelled");
 });

@@ -6,6 +6,11 @@ import { askEveryPartner } from "./partners.mjs";
 
 const SUGGESTIONS = 8;
 const SHORTEST_MISSPELLING = 5;
+// Each word can match thousands of places, so a long query is cut short.
+const MOST_WORDS = 4;
+
+const queryWords = (typed) =>
+  [...new Set(MiniSearch.getDefault("tokenize")(typed.toLowerCase()))].filter(Boolean).slice(0, MOST_WORDS);
 
 async function indexLocations(rows) {
   const byCode = new Map();
@@ -22,7 +27,8 @@ async function indexLocations(rows) {
       // Partners list their busiest places first.
       boostDocument: (code) => 1 + 1 / Math.sqrt(1 + byCode.get(code).rank),
       combineWith: "AND",
-      prefix: true,
+      tokenize: queryWords,
+      prefix: (_, index, words) => index === words.length - 1,
       fuzzy: (word) => word.length >= SHORTEST_MISSPELLING && 0.2
     }
   });

@@ -1,6 +1,6 @@
 import { startPartners } from "../../../dev/partners/partners.mjs";
 import { newRider } from "../../support/riders.mjs";
-import { test as base } from "./fixtures.mjs";
+import { expect, test as base } from "./fixtures.mjs";
 
 /** Adds the stand-in `partners`, on the backend's clock, and a `rider`. */
 export const test = base.extend({
@@ -27,7 +27,9 @@ export const choose = (page, name) => page.getByRole("radio", { name }).click();
 export async function chooseCity(page, field, typed, city) {
   await press(page, new RegExp(`^${field}:`));
   await page.getByRole("textbox").fill(typed);
-  await press(page, new RegExp(`^${city}`));
+  const bestMatch = page.getByRole("button").filter({ hasText: /\S/ }).first();
+  await expect(bestMatch).toContainText(city);
+  await bestMatch.click();
 }
 
 export async function chooseRoute(page, to) {

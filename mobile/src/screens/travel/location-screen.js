@@ -7,6 +7,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, goBack, Input, ListRow, QueryState, Screen } from "@/components";
+import { useDebounced } from "@/hooks/use-debounced";
 import { modeIcons } from "./modes";
 import { describeLocation } from "./search-fields";
 import { travel } from "./travel-queries";
@@ -16,9 +17,10 @@ export function LocationScreen() {
   const { mode, field } = useLocalSearchParams();
   const { t } = useTranslation("travel");
   const [typed, setTyped] = useState("");
+  const sought = useDebounced(typed.trim());
   const query = useQuery({
-    queryKey: ["travelLocations", mode, typed.trim()],
-    queryFn: () => travel.locations(mode, typed),
+    queryKey: ["travelLocations", mode, sought],
+    queryFn: () => travel.locations(mode, sought),
     placeholderData: keepPreviousData,
     staleTime: HOUR
   });

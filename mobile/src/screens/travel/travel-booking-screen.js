@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 import { Button, Card, QueryState, Screen, Section, Text } from "@/components";
 import { showError } from "@/services/toasts";
 import { AddCab } from "./add-cab";
-import { CabCard } from "./cab-card";
+import { CabCard, CabQuestion, hasLeftoverCab } from "./cab-card";
 import { CancelBooking } from "./cancel-booking";
 import { ItineraryCard } from "./itinerary-card";
 import { dotted, ValueLine } from "./lines";
@@ -22,7 +22,7 @@ function Details({ booking }) {
   return (
     <>
       <StatusCard booking={booking} />
-      {booking.cab && <CabCard booking={booking} />}
+      {booking.cab && <CabCard cab={booking.cab} />}
       {booking.canAddCab && <AddCab booking={booking} />}
       <ItineraryCard
         mode={mode}
@@ -58,29 +58,32 @@ function Details({ booking }) {
   );
 }
 
-function mainAction(t, { mode, status, price, paymentUrl, waitingFor }) {
+function nextStep(t, booking) {
+  const { mode, status, price, paymentUrl, waitingFor } = booking;
+  if (hasLeftoverCab(booking)) return <CabQuestion booking={booking} />;
   if (status === "failed") {
-    return {
-      label: t("booking.otherChoices"),
-      onPress: () => router.dismissTo(`${searchPath(mode)}/results`)
-    };
+    return (
+      <Button
+        label={t("booking.otherChoices")}
+        onPress={() => router.dismissTo(`${searchPath(mode)}/results`)}
+      />
+    );
   }
   if (waitingFor !== "payment") return null;
   // The browser, unlike a web view, shows whose page it is and can open UPI apps.
   const pay = () => Linking.openURL(paymentUrl).catch(() => showError(t("booking.noBrowser")));
-  return { label: t("booking.pay", { price: formatMoney(price) }), onPress: pay };
+  return <Button label={t("booking.pay", { price: formatMoney(price) })} onPress={pay} />;
 }
 
 export function TravelBookingScreen() {
   const { t } = useTranslation("travel");
   const query = useTravelBooking(useLocalSearchParams().id);
-  const action = query.data && mainAction(t, query.data);
 
   return (
     <Screen
       back
       title={t(query.data ? `modes.${query.data.mode}.booking` : "booking.title")}
-      footer={action && <Button {...action} />}
+      footer={query.data && nextStep(t, query.data)}
     >
       <QueryState query={query}>{(booking) => <Details booking={booking} />}</QueryState>
     </Screen>
