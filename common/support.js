@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { commentInput, nameInput, phoneInput } from "./inputs.js";
+import { commentInput, nameInput, optionalInput, phoneInput } from "./inputs.js";
 
 /** General support's hours on a working day, in the service's zone. */
 export const supportHours = { from: "10:00", until: "18:00" };
@@ -15,6 +15,7 @@ export const watchReasons = ["offRoute", "standingStill", "endedFar"];
 
 export const contactForm = z.object({ name: nameInput, phone: phoneInput });
 export const ticketTextForm = z.object({ text: commentInput });
+export const reportForm = z.object({ text: optionalInput(commentInput) });
 export const holidayForm = z.object({
   day: z.iso.date("input:required").regex(/^2/, "input:required"),
   name: nameInput

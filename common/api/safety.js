@@ -8,6 +8,8 @@ export const safetyApi = (http) => ({
 
   /** Gives `{token, url}`, the same until sharing is stopped. */
   share: (rideId) => http.post(`/bookings/${rideId}/share`),
+  /** Gives `{link}`, which is null unless the trip is shared. */
+  sharedLink: (rideId) => http.get(`/bookings/${rideId}/share`),
   stopSharing: (rideId) => http.delete(`/bookings/${rideId}/share`),
 
   messages: (rideId) => http.get(`/bookings/${rideId}/messages`),

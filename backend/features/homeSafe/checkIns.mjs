@@ -6,7 +6,7 @@ import { findUser } from "../accounts/queries.mjs";
 import { textContacts } from "../contacts/contacts.mjs";
 import { listContacts } from "../contacts/queries.mjs";
 import { driverInWords } from "../rides/notices.mjs";
-import { lockRide } from "../rides/queries.mjs";
+import { flagRide, lockRide } from "../rides/queries.mjs";
 import { shareRide } from "../sharing/links.mjs";
 import { deleteCheckIn, findCheckIn, saveCheckIn } from "./queries.mjs";
 
@@ -91,5 +91,6 @@ export const actOnCheckIn = (services, { rideId }) =>
       await saveCheckIn(tx, { ...awaited, reminded: true });
       await remind(services, tx, awaited);
     }
+    await flagRide(tx, rideId, { checkIn: now });
     await tellRider(tx, ride.userId, "safety", rideId);
   });

@@ -13,7 +13,12 @@ const settings = z.object({ shareAtNight: z.boolean(), checkInAtNight: z.boolean
 const homeSafe = settings.extend({
   checkIns: z
     .array(
-      z.object({ bookingId: z.string(), onTrip: z.boolean(), dueAt: moment, alertedAt: moment.nullable() })
+      z.object({
+        bookingId: z.string(),
+        pressing: z.boolean().describe("The trip is over, or the time nearly up"),
+        dueAt: moment,
+        alertedAt: moment.nullable()
+      })
     )
     .describe("Those still awaited, soonest first")
 });

@@ -1,5 +1,5 @@
 import { commentInput, optionalInput } from "@payana/common/inputs.js";
-import { ticketTypes } from "@payana/common/support.js";
+import { reportForm, ticketTypes } from "@payana/common/support.js";
 import * as z from "zod";
 import { cursorInput } from "../../http/paging.mjs";
 import { idParams, moment, point } from "../../http/schemas.mjs";
@@ -8,7 +8,7 @@ import { position, tripOutline } from "../sharing/schemas.mjs";
 
 const { id } = idParams.shape;
 const status = z.enum(["open", "closed"]);
-const optionalText = optionalInput(commentInput);
+const optionalText = reportForm.shape.text;
 
 export const phonePosition = point.extend({
   ageSeconds: z.number().min(0).max(1e8).default(0).describe("Since the GPS fix")

@@ -40,6 +40,9 @@ const liveQuery = ({ id, live }) => ({
 export const useRide = (id) =>
   useQuery({ queryKey: rideKey(id), queryFn: () => rides.find(id).then(keepLive), meta: { keep: true } });
 
+/** A ride as the device last saw it, if it has. */
+export const keptRide = (id) => queryClient.getQueryData(rideKey(id));
+
 /** Polls while the ride can change. It never redraws its caller: only those that `useLive` are redrawn. */
 export const usePolling = (ride) =>
   void useQuery({

@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import { useBookings } from "@/screens/bookings/use-bookings";
 import { useResumeRide } from "@/screens/home/current-ride";
+import { SafetyFrame } from "@/screens/safety/safety-frame";
 import { useLiveUpdates } from "./use-live-updates";
 import { useProfileSync } from "./use-profile-sync";
 import { useStackOptions } from "./use-stack-options";
@@ -12,5 +13,9 @@ export function RiderLayout() {
   useBookings();
   useResumeRide();
 
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <SafetyFrame>
+      <Stack screenOptions={useStackOptions()} />
+    </SafetyFrame>
+  );
 }

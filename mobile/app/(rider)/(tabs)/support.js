@@ -1,6 +1,1 @@
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/components";
-
-export default function Route() {
-  return <Screen title={useTranslation().t("app:tabs.support")} />;
-}
+export { SupportScreen as default } from "@/screens/support/support-screen";

@@ -1,3 +1,1 @@
-export const SosButton = () => null;
-export const TripActions = () => null;
-export const PastRideHelp = () => null;
+export { PastRideHelp, SosButton, TripActions } from "@/screens/safety/ride-controls";

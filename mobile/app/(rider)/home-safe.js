@@ -1,0 +1,1 @@
+export { HomeSafeScreen as default } from "@/screens/safety/home-safe-screen";

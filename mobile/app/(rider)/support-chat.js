@@ -1,0 +1,1 @@
+export { GeneralChatScreen as default } from "@/screens/support/ticket-screen";
