@@ -16,9 +16,10 @@ async function readPermission() {
   return permission.status === "undetermined" ? Location.requestForegroundPermissionsAsync() : permission;
 }
 
-async function readPosition() {
+export async function readPosition() {
   const { coords } = await Location.getCurrentPositionAsync({
     accuracy: Location.Accuracy.High,
+    maximumAge: 0,
     mayShowUserSettingsDialog: false
   });
   return { lat: coords.latitude, lng: coords.longitude };

@@ -3,6 +3,7 @@ import { limits } from "@payana/common/limits.js";
 import { useQuery } from "@tanstack/react-query";
 import * as Location from "expo-location";
 import { Linking } from "react-native";
+import { readPosition } from "@/screens/places/use-here";
 import { queryClient } from "@/services/query-client";
 
 const queryKey = ["device", "sosPosition"];
@@ -10,11 +11,7 @@ const queryKey = ["device", "sosPosition"];
 /** Never asks for permission by itself: no dialog may come between a rider and 112. */
 async function readIfAllowed() {
   if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
-  const { coords } = await Location.getCurrentPositionAsync({
-    accuracy: Location.Accuracy.High,
-    mayShowUserSettingsDialog: false
-  });
-  return { lat: coords.latitude, lng: coords.longitude, readAt: Date.now() };
+  return { ...(await readPosition()), readAt: Date.now() };
 }
 
 /** Follows the phone while `enabled`. Its data is null when location is not allowed. */
