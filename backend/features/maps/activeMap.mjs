@@ -7,7 +7,8 @@ import { newestMaps } from "./queries.mjs";
 export const mapFiles = (dir) => ({
   graphDir: path.join(dir, "graph"),
   tilesDir: path.join(dir, "tiles"),
-  placesFile: path.join(dir, "places.bin")
+  // The number rises when the file's layout changes, so that an older map asks for a new import.
+  placesFile: path.join(dir, "places-1.bin")
 });
 
 export const tileFile = (tilesDir, { z, x, y }) => path.join(tilesDir, `${z}-${x}-${y}.mvt.gz`);

@@ -3,8 +3,7 @@
 import { readFile, writeFile } from "node:fs/promises";
 import { deserialize, serialize } from "node:v8";
 import Flatbush from "flatbush";
-import { indexPoints, nearest } from "./nearby.mjs";
-import { lettersOf } from "./search/terms.mjs";
+import { indexPoints, nearest, within } from "./nearby.mjs";
 
 const MICRODEGREES = 1e6;
 
@@ -29,18 +28,19 @@ const packPoints = (points) => ({
 function unpackPoints({ lats, lngs, labels, tree }) {
   const index = tree && Flatbush.from(tree);
   const point = (id) => ({ lat: lats[id] / MICRODEGREES, lng: lngs[id] / MICRODEGREES });
-  return { point, label: unpackTexts(labels), nearest: (search) => nearest(index, point, search) };
+  return {
+    point,
+    label: unpackTexts(labels),
+    nearest: (search) => nearest(index, point, search),
+    within: (at, metres) => within(index, at, metres)
+  };
 }
 
 export const writeGazetteer = (file, { places, roadSamples, names }) =>
   writeFile(
     file,
     serialize({
-      names: {
-        ...names,
-        letters: Int32Array.from(names.terms, lettersOf),
-        lengths: Uint8ClampedArray.from(names.terms, ({ length }) => length)
-      },
+      names,
       roads: packPoints(roadSamples),
       places: {
         ...packPoints(places),

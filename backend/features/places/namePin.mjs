@@ -17,24 +17,25 @@ export function namePin({ places, roads }, at) {
 
   const around = places.nearest({ at, metres: LOCALITY_METRES, most: 60 });
   const isArea = ({ id }) => AREAS.includes(places.category(id));
-  const [closest] = around;
-  const locality = closest ? (isArea(closest) ? places.label : places.locality)(closest.id) : null;
-  const named = (name, isExact) => ({
-    name,
-    isExact,
-    locality: locality === name ? places.locality(closest.id) : locality
-  });
+  const neighbour = around.find((found) => !isArea(found));
+  const locality = neighbour ? places.locality(neighbour.id) : null;
+  const called = (source, { id }, isExact) => ({ name: source.label(id), isExact, locality });
 
   // A driver knows the mall, not the kiosk beside it.
   const gap = ({ id, metres }) => (metres - places.radius(id)) / (0.5 + 4 * places.fame(id));
   const spots = around.filter((found) => !isArea(found) && places.category(found.id) !== "road");
   const spot = least(spots, gap);
-  if (spot && gap(spot) <= AT_PLACE_METRES) return named(places.label(spot.id), true);
-
   const road = roadsAround.find(({ id }) => roads.label(id));
-  if (road?.metres <= ON_ROAD_METRES) return named(roads.label(road.id), true);
-  if (spot?.metres <= NEAR_METRES) return named(places.label(spot.id), false);
-  if (road?.metres <= NEAR_METRES) return named(roads.label(road.id), false);
+  const isOnRoad = road?.metres <= ON_ROAD_METRES;
+  // A large place's circle spills over the roads around it.
+  const isAtSpot = spot && gap(spot) <= AT_PLACE_METRES && !(isOnRoad && spot.metres > 2 * ON_ROAD_METRES);
+
+  if (isAtSpot) return called(places, spot, true);
+  if (isOnRoad) return called(roads, road, true);
+  if (spot?.metres <= NEAR_METRES) return called(places, spot, false);
+  if (road?.metres <= NEAR_METRES) return called(roads, road, false);
   const area = around.find(isArea);
-  return area ? named(places.label(area.id), false) : { name: null, locality };
+  return area
+    ? { ...called(places, area, false), locality: places.locality(area.id) }
+    : { name: null, locality };
 }

@@ -10,10 +10,17 @@ export function indexPoints(points) {
   return index;
 }
 
+const degreesOf = (metres, { lat }) => metres / (METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180));
+
+/** The ids of the points in a square that reaches at least `metres` from `at`. */
+export function within(index, at, metres) {
+  const degrees = degreesOf(metres, at);
+  return index?.search(at.lng - degrees, at.lat - degrees, at.lng + degrees, at.lat + degrees) ?? [];
+}
+
 /** Up to `most` points within `metres`, as `{id, metres}`, nearest first. `pointOf(id)` gives a position. */
 export function nearest(index, pointOf, { at, metres, most }) {
-  const degrees = metres / (METRES_PER_DEGREE * Math.cos((at.lat * Math.PI) / 180));
-  return (index?.neighbors(at.lng, at.lat, most, degrees) ?? [])
+  return (index?.neighbors(at.lng, at.lat, most, degreesOf(metres, at)) ?? [])
     .map((id) => ({ id, metres: metresBetween(at, pointOf(id)) }))
     .filter((found) => found.metres <= metres)
     .sort((a, b) => a.metres - b.metres);

@@ -44,8 +44,8 @@ export async function buildMap({ pbfFile, dir, onProgress = () => {} }) {
   await writeGazetteer(placesFile, { places, names: indexNames(places), roadSamples: sampleRoads(roads) });
 
   onProgress("Cutting tiles");
-  // Where labels collide, the first in the tile wins.
-  const labels = places.toSorted((a, b) => b.fame - a.fame).map(drawingOfPlace);
+  // Where labels collide, the first in the tile wins, and that is the better known.
+  const labels = places.map(drawingOfPlace);
   const tiles = await cutTiles([...shapes.map(drawingOfShape), ...labels].filter(Boolean), tilesDir);
   return { ...findCity(places, roads), bounds: boundsOf(roads), places: places.length, tiles };
 }

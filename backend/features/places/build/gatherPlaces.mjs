@@ -47,7 +47,7 @@ function areaFinder(places, category) {
   };
 }
 
-/** The map's places: `{label, locality, category, fame, lat, lng, radius, names, kindWords}`. */
+/** The map's places, best known first: `{label, locality, category, fame, lat, lng, radius, names, kindWords}`. */
 export function gatherPlaces(shapes) {
   const places = mergeDuplicates(shapes);
   weighLocalities(places);
@@ -56,5 +56,5 @@ export function gatherPlaces(shapes) {
     const areas = place.category === "town" ? [] : [localityAt(place), townAt(place)];
     place.locality = [...new Set(areas)].filter((name) => name && name !== place.label).join(", ") || null;
   }
-  return places;
+  return places.sort((a, b) => b.fame - a.fame);
 }

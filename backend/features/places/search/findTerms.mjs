@@ -2,22 +2,20 @@ import { bisectLeft, bisector } from "d3-array";
 import { distance } from "fastest-levenshtein";
 import { synonyms } from "../words/synonyms.mjs";
 import { outlineOf, soundOf } from "../words/words.mjs";
-import { INITIALS, lettersOf } from "./terms.mjs";
+import { ID_RANGE, INITIALS, lengthKey, lettersOf } from "./terms.mjs";
 
 const LAST_LETTER = "\uffff";
-const MOST_SOUND_ALIKES = 1500;
+const MOST_SOUND_ALIKES = 4000;
 
-export function termId({ terms }, text) {
+function termId({ terms }, text) {
   const id = bisectLeft(terms, text);
   return terms[id] === text ? id : -1;
 }
 
 const startingWith = ({ terms }, start) => [bisectLeft(terms, start), bisectLeft(terms, start + LAST_LETTER)];
 
-function hasAtMostBits(bits, most) {
-  for (let cleared = 0; cleared < most; cleared++) bits &= bits - 1;
-  return bits === 0;
-}
+const withoutLowest = (bits) => bits & (bits - 1);
+const withoutTwo = (bits) => withoutLowest(withoutLowest(bits));
 
 /** Edit distance, with two letters swapped counting as one slip. */
 function slipsBetween(typed, term) {
@@ -29,49 +27,60 @@ function slipsBetween(typed, term) {
 }
 
 function findCompletions(names, { text, isLast }, offer) {
+  const { terms, stems } = names;
   const [first, end] = startingWith(names, text);
-  for (let id = first; id < end; id++)
-    offer(id, (isLast ? 0.78 : 0.55) + (0.17 * text.length) / names.lengths[id]);
+  for (let id = first; id < end; id++) {
+    if (text.length > stems[id]) offer(id, (isLast ? 0.78 : 0.55) + (0.17 * text.length) / terms[id].length);
+  }
 }
 
-function findMistyped(names, { text }, [first, end], offer) {
-  const { terms, letters, lengths } = names;
+function findMistyped({ terms, byLength, lettersByLength }, { text }, range, offer) {
   const most = text.length < 7 ? 1 : 2;
   const typed = lettersOf(text);
-  for (let id = first; id < end; id++) {
-    if (Math.abs(lengths[id] - text.length) > most) continue;
-    if (!hasAtMostBits(typed & ~letters[id], most) || !hasAtMostBits(letters[id] & ~typed, most)) continue;
-    const slips = slipsBetween(text, terms[id]);
-    if (slips <= most) offer(id, 0.92 - (0.9 * slips) / text.length);
+  for (let length = text.length - most; length <= text.length + most; length++) {
+    const [first, end] = range.map((id) => bisectLeft(byLength, lengthKey(length, id)));
+    for (let at = first; at < end; at++) {
+      const letters = lettersByLength[at];
+      // Two slips cannot add or lose more than two kinds of letter.
+      if (withoutTwo(typed & ~letters) | withoutTwo(letters & ~typed)) continue;
+      const id = byLength[at] % ID_RANGE;
+      const slips = slipsBetween(text, terms[id]);
+      if (slips <= most) offer(id, 0.92 - (0.9 * slips) / text.length);
+    }
   }
 }
 
 function findMistypedStarts(names, { text }, offer) {
-  const { terms, letters, lengths, uses } = names;
+  const { terms, stems } = names;
   const typed = lettersOf(text);
-  const [first, end] = startingWith(names, text[0]);
+  const [first, end] = startingWith(names, text.slice(0, 2));
   for (let id = first; id < end; id++) {
-    if (!uses[id] || lengths[id] <= text.length || !hasAtMostBits(typed & ~letters[id], 1)) continue;
+    if (stems[id] || terms[id].length <= text.length || withoutLowest(typed & ~lettersOf(terms[id])))
+      continue;
     const isClose = (extra) => slipsBetween(text, terms[id].slice(0, text.length + extra)) <= 1;
     if ([0, 1, -1].some(isClose)) offer(id, 0.66);
   }
 }
 
-function findSoundAlikes({ terms, lengths, byOutline }, { text, isLast, isTransliterated }, offer) {
+function findSoundAlikes({ terms, byOutline }, { text, isLast, isTransliterated }, offer) {
   const sound = soundOf(text);
   const outline = outlineOf(sound);
+  const typed = lettersOf(text);
   const { left, right } = bisector((id) => outlineOf(soundOf(terms[id])));
-  const [first, end] = [left(byOutline, outline), right(byOutline, outline)];
+  const first = left(byOutline, outline);
+  const limit = Math.min(byOutline.length, first + MOST_SOUND_ALIKES);
+  const end = right(byOutline, outline, first, limit);
   const [tolerance, cost] = isTransliterated ? [0.6, 0.45] : [0.3, 0.8];
   const unlikeness = (other) => distance(sound, other) / Math.max(sound.length, other.length);
   for (const id of byOutline.subarray(first, end)) {
-    if (Math.abs(lengths[id] - text.length) > 2 + text.length / 4) continue;
+    if (Math.abs(terms[id].length - text.length) > 2 + text.length / 4) continue;
+    if (!isTransliterated && withoutTwo(withoutTwo(typed ^ lettersOf(terms[id])))) continue;
     const gap = unlikeness(soundOf(terms[id]));
     if (gap <= tolerance) offer(id, (text.length > 4 || isTransliterated ? 0.94 : 0.8) - cost * gap);
   }
-  if (!isLast || outline.length < 3) return;
-  const further = Math.min(left(byOutline, outline + LAST_LETTER), end + MOST_SOUND_ALIKES);
-  for (const id of byOutline.subarray(end, isTransliterated ? further : end)) {
+  if (!isLast || !isTransliterated || outline.length < 3) return;
+  const further = left(byOutline, outline + LAST_LETTER, end, limit);
+  for (const id of byOutline.subarray(end, further)) {
     const gap = unlikeness(soundOf(terms[id]).slice(0, sound.length));
     if (gap <= tolerance / 2) offer(id, 0.76 - cost * gap);
   }
@@ -90,29 +99,27 @@ export function findTerms(names, piece) {
   // The last few letters typed are more often the start of a word than initials.
   offer(
     termId(names, INITIALS + text),
-    isLast && count === 1 ? Math.min(0.86, 0.56 + 0.08 * text.length) : 0.88
+    isLast && count === 1 ? Math.min(0.86, 0.56 + 0.08 * text.length) : 0.92
   );
   for (const letters of initials) {
-    offer(termId(names, letters), 0.92);
-    offer(termId(names, INITIALS + letters), 0.8);
+    offer(termId(names, letters), piece.isTransliterated ? 0.92 : 0.78);
+    if (piece.isTransliterated) offer(termId(names, INITIALS + letters), 0.8);
   }
   if (!/\d$/.test(text) && (isLast || (count === 1 && text.length > 2))) findCompletions(names, piece, offer);
 
   // A wrong digit is another address, not a slip.
   if (text.length > 2 && !/\d/.test(text)) {
-    const isUnknown = found.size === 0 && count === 1;
     findSoundAlikes(names, piece, offer);
-    // The first letter is seldom the wrong one, so other letters are tried only for an unknown word.
-    const range = isUnknown
-      ? [bisectLeft(names.terms, "a"), names.terms.length]
-      : startingWith(names, text[0]);
-    if (text.length > 3) findMistyped(names, piece, range, offer);
+    const mayBeMistyped = text.length > 3 && (count === 1 || piece.first === 0);
+    if (mayBeMistyped) findMistyped(names, piece, startingWith(names, text[0]), offer);
+    // The first letter is seldom the wrong one, so others are tried only when all else has failed.
+    if (mayBeMistyped && count === 1 && !found.size)
+      findMistyped(names, piece, [bisectLeft(names.terms, "a"), names.terms.length], offer);
     if (count === 1 && isLast && text.length > 4 && termId(names, text) < 0)
       findMistypedStarts(names, piece, offer);
   }
 
-  for (const [id, quality] of [...found]) {
-    if (quality < 1 && text.length < 4) continue;
+  for (const [id, quality] of text.length < 4 ? [[termId(names, text), 1]] : [...found]) {
     for (const other of synonyms.get(names.terms[id]) ?? []) offer(termId(names, other), quality * 0.97);
   }
   return found;

@@ -4,51 +4,91 @@ const WORD_BITS = (1 << MOST_WORDS) - 1;
 // Words found side by side are better evidence than the same words found apart.
 const APART = 0.97;
 const KIND_WORD = 0.95;
+// A name that leaves a typed word unexplained loses more than that word's weight.
+const WORD_IGNORED = 0.8;
+const WEAK_MATCH = 0.4;
+const SLIGHT_WORD = 0.08;
+const NAMES_PER_PIECE = 800;
+const INVITED = -1;
 
-const lowestBit = (bits) => bits & -bits;
+// A search runs to its end without a pause, so all share this working space and none allocates its own.
+let slots = new Int32Array(0);
+let cells = new Uint16Array(0);
 
 /**
- * Finds every name that shares a term with the query. `found` lists them; for the one at `slot`,
- * `quality(slot, word)` says how well it matches a typed word, and `coverage(slot)` how much of it was typed.
+ * Gathers the names that share a term with the query. A piece as common as "road" or "s" brings in only
+ * its best-known names at first. `widen(placeIds)` then tries it on all gathered so far and on those places.
+ * `found` lists the names, and a `slot` is a position in it.
  */
-export function matchNames({ starts, postings, shares, lengths, placeOfName }, { pieces, weights }) {
+export function matchNames({ starts, postings, shares, placeOfName, firstNames }, { pieces, weights }) {
   const width = weights.length;
-  let most = 0;
-  for (const { terms } of pieces) for (const id of terms.keys()) most += starts[id + 1] - starts[id];
+  const total = placeOfName.length;
+  if (slots.length < total) slots = new Int32Array(total);
+  if (cells.length < total * width) cells = new Uint16Array(total * width);
+  slots.fill(0, 0, total);
   const found = [];
-  const slots = new Uint32Array(placeOfName.length);
-  // The best match of each name and typed word: its quality out of 255, then the name's word bits.
-  const cells = new Uint16Array(Math.min(most, placeOfName.length) * width);
 
-  for (const { first, count, text, terms } of pieces) {
-    for (const [id, quality] of terms) {
-      const points = 255 * quality * (count === 1 ? APART : 1);
-      // The start of "indiranagar" is not yet any of the second word of "Indira Nagar".
-      const isStart = count === 1 && lengths[id] > text.length + 2;
-      for (let at = starts[id]; at < starts[id + 1]; at++) {
-        const name = postings[at] >>> MOST_WORDS;
-        const bits = postings[at] & WORD_BITS;
-        const match =
-          ((bits ? points : points * KIND_WORD) << MOST_WORDS) | (isStart ? lowestBit(bits) : bits);
-        const row = ((slots[name] ||= found.push(name)) - 1) * width + first;
-        for (let cell = row; cell < row + count; cell++) if (match > cells[cell]) cells[cell] = match;
+  function admit(name) {
+    cells.fill(0, found.length * width, (found.length + 1) * width);
+    slots[name] = found.push(name);
+  }
+
+  // A cell is the best match of one name and one typed word: its quality out of 255, then the name's word bits.
+  function note({ first, count }, quality, posting) {
+    const name = posting >>> MOST_WORDS;
+    const bits = posting & WORD_BITS;
+    if (slots[name] <= 0) admit(name);
+    const match = ((255 * quality * (count === 1 ? APART : 1) * (bits ? 1 : KIND_WORD)) << MOST_WORDS) | bits;
+    const row = (slots[name] - 1) * width + first;
+    for (let cell = row; cell < row + count; cell++) if (match > cells[cell]) cells[cell] = match;
+  }
+
+  const common = [];
+  for (const piece of pieces) {
+    let size = 0;
+    for (const id of piece.terms.keys()) size += starts[id + 1] - starts[id];
+    if (size > NAMES_PER_PIECE) common.push(piece);
+    piece.terms.forEach((quality, id) => {
+      const crowd = quality === 1 ? starts[id + 1] - starts[id] : size;
+      const lastName = (total * NAMES_PER_PIECE) / crowd;
+      for (let at = starts[id]; at < starts[id + 1] && postings[at] >>> MOST_WORDS <= lastName; at++) {
+        note(piece, quality, postings[at]);
       }
+    });
+  }
+
+  function widen(placeIds) {
+    for (const id of placeIds) {
+      for (let name = firstNames[id]; placeOfName[name] === id; name++) slots[name] ||= INVITED;
+    }
+    for (const piece of common) {
+      piece.terms.forEach((quality, id) => {
+        for (let at = starts[id], end = starts[id + 1]; at < end; at++) {
+          if (slots[postings[at] >>> MOST_WORDS]) note(piece, quality, postings[at]);
+        }
+      });
     }
   }
 
   const quality = (slot, word) => (cells[slot * width + word] >> MOST_WORDS) / 255;
-  const nothing = weights.map(() => 0);
+  const nothing = new Float64Array(width);
   return {
     found,
-    weights,
+    isPartial: common.length > 0,
+    widen,
     quality,
     /** The share of the query that the name matches, when each word has at least the quality in `floors`. */
     fit(slot, floors = nothing) {
       let fit = 0;
-      for (let word = 0; word < width; word++)
-        fit += weights[word] * Math.max(floors[word], quality(slot, word));
-      return fit;
+      let wholeness = 1;
+      for (let word = 0; word < width; word++) {
+        const best = Math.max(floors[word], quality(slot, word));
+        if (best < WEAK_MATCH && weights[word] > SLIGHT_WORD) wholeness = WORD_IGNORED;
+        fit += weights[word] * best;
+      }
+      return fit * wholeness;
     },
+    /** The share of the name that was typed. People type a name from its start, so that counts extra. */
     coverage(slot) {
       let bits = 0;
       for (let word = 0; word < width; word++) bits |= cells[slot * width + word];
@@ -56,7 +96,6 @@ export function matchNames({ starts, postings, shares, lengths, placeOfName }, {
       for (let word = 0; word < MOST_WORDS; word++) {
         if (bits & (1 << word)) share += shares[found[slot] * MOST_WORDS + word];
       }
-      // People type a name from its start.
       return (0.85 * share) / 255 + 0.15 * (bits & 1);
     }
   };

@@ -11,7 +11,9 @@ const MOST_JOINED = 3;
 // What follows a comma usually says where the place is, not what it is called.
 const AFTER_COMMA = 0.5;
 const STATE_OR_COUNTRY =
-  /,\s*(india|karnataka|kerala|tamil ?nadu|telangana|maharashtra|gujarat|rajasthan|haryana|punjab|bihar|odisha|assam|jharkhand|chhattisgarh|uttarakhand|west bengal|\w+ pradesh)[\s\d-]*(?=,|$)/gi;
+  /^(india|karnataka|kerala|tamil|nadu|telangana|andhra|uttar|madhya|pradesh|maharashtra|gujarat|rajasthan|haryana|punjab|bihar|odisha|assam|bengal)$/;
+const ADDRESS_END = 0.1;
+const UNKNOWN_WORD = 0.5;
 
 /** Other terms that the words may stand for: "mahatma gandhi road" for "mgroad", एचएसआर for "hsr". */
 function initialsFor(words) {
@@ -40,14 +42,13 @@ function* piecesOf(words) {
 }
 
 /**
+ * Reads the `parts` between a query's commas.
  * Gives each typed word's `weights`, which add up to 1, and the `pieces` `{first, count, terms}` to look for.
  * Neighbouring words are also tried run together, since "Indira Nagar" is "Indiranagar".
  * `categories` has the weight of the word that asks for each.
  */
-export function readQuery(names, query) {
-  const words = query
-    .replace(STATE_OR_COUNTRY, "")
-    .split(",")
+export function readQuery(names, parts) {
+  const words = parts
     .flatMap((part, at) =>
       wordsOf(part).map((text) => ({
         text,
@@ -63,8 +64,8 @@ export function readQuery(names, query) {
     .map(({ text, terms }, at) => {
       const best = max(terms.values());
       const uses = max(terms, ([id, quality]) => (quality > best - 0.1 ? names.uses[id] : 0));
-      const weight = wordWeight(text, uses ?? 0, names.placeOfName.length);
-      return weight * words[at].stress;
+      const weight = wordWeight(text, uses ?? 0, names.placeOfName.length) * (terms.size ? 1 : UNKNOWN_WORD);
+      return weight * (at > 0 && STATE_OR_COUNTRY.test(text) ? ADDRESS_END : words[at].stress);
     });
   const total = sum(weights);
   const categories = new Map(

@@ -17,3 +17,7 @@ export function lettersOf(word) {
   for (let at = 0; at < word.length; at++) letters |= 1 << word.charCodeAt(at);
   return letters;
 }
+
+/** Orders terms by length and then by id, in one integer. */
+export const ID_RANGE = 2 ** 25;
+export const lengthKey = (length, id) => Math.min(length, 63) * ID_RANGE + id;

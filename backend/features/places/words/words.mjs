@@ -6,7 +6,7 @@ export const wordsOf = (text) =>
     .replace(/['’`]/g, "")
     .replace(/^\W*st\b(?=\W+\w)/, "saint")
     .replace(/&/g, " and ")
-    .replace(/(?<=\d) ?(st|nd|rd|th)(\b|(?=main|cross|block|phase|stage))/g, " ")
+    .replace(/(?<=\d) ?(st|nd|rd|th|ne)\b|(?<=\d)(st(?!age|reet)|nd|rd|th)/g, " ")
     .replace(/(?<=\b[a-z])[. ]+(?=[a-z]\b)/g, "")
     .match(/\p{L}+|\d+/gu) ?? [];
 
@@ -36,6 +36,7 @@ const SAME_LETTER = { g: "k", d: "t", b: "p", v: "p", f: "p", j: "s", C: "s", m:
 /** Evens out the spellings of a word. */
 export const soundOf = (word) =>
   word
+    .replace(/(?<!i)ge$|dge$/, "j")
     .replace(SPELLINGS, (letters) => SAME_SOUND[letters])
     .replace(/(?<=[^aeiou])h|(\D)(?=\1)|(?<=...)a$/g, "")
     .replace(/y$/, "i");
