@@ -29,7 +29,7 @@ export async function meterTrace(fixes, { router } = {}) {
   const measured = readMeter(meter, watcher);
 
   const steps = trusted.filter(({ previous }, index) => previous || trusted[index + 1]?.previous);
-  const bridges = router ? await bridgeGaps(router, steps) : new Map();
+  const bridges = router ? await bridgeGaps(router, steps, measured) : new Map();
   return {
     metres: Math.round([...bridges.values()].reduce((sum, { extraMetres }) => sum + extraMetres, measured)),
     path: thinned(steps.flatMap(({ fix }, index) => [...(bridges.get(index)?.path ?? []), fix])),

@@ -145,6 +145,13 @@ describe("a gap round a corner", () => {
     expect(Math.min(...path.map((point) => metresBetween(point, corner)))).toBeLessThan(1);
   });
 
+  it("is billed along a winding road only if the trip's pace would have covered it", async () => {
+    const router = routerThrough(() => movedBy(corner, { north: 750 }));
+    const later = fixes.map((fix) => (fix.lng > START.lng ? { ...fix, at: fix.at + 400 * SECOND } : fix));
+    expect(await billed(fixes, { router })).toBe(3414);
+    expect(await billed(later, { router })).toBe(5000);
+  });
+
   it.each([
     ["a long detour", routerThrough(() => movedBy(corner, { north: 3000 }))],
     ["no road", { route: () => Promise.reject(new Error("off the map")) }]
