@@ -1,12 +1,11 @@
 import { json } from "node:stream/consumers";
 import { MINUTE } from "@payana/common/durations.js";
 import { lastCode, newRider } from "../support/riders.mjs";
-import { bookRide, mgRoad } from "../support/rides.mjs";
+import { bookRide } from "../support/rides.mjs";
 import { newEarner } from "../support/royalties.mjs";
 import { newStaff } from "../support/staff.mjs";
+import { button, searchFor } from "./support/booking.mjs";
 import { expect, expectAccessible, test } from "./support/fixtures.mjs";
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("deletion offers the balance first, waits for a trip, and can be taken back", async ({
   backend,
@@ -51,10 +50,9 @@ test("a rider edits their name and places, downloads their data and signs out ev
   openApp,
   shot
 }) => {
-  const rider = await newRider(backend, { email: "asha@example.com" });
-  await rider.post("/me/places", { kind: "other", name: "Gym", place: { ...mgRoad, label: "MG Road" } });
+  const rider = await newRider(backend, { email: "ashalatha.venkataraman1988@example.com" });
   const page = await openApp({ rider, path: "/profile" });
-  await expect(page.getByText("Confirm asha@example.com")).toBeVisible();
+  await expect(page.getByText("Confirm ashalatha.venkataraman1988@example.com")).toBeVisible();
   await expectAccessible(page);
   await shot("profile");
 
@@ -64,25 +62,35 @@ test("a rider edits their name and places, downloads their data and signs out ev
   await button(page, "Discard").click();
 
   await button(page, /^Saved places/).click();
-  await shot("saved-places");
-  await button(page, /^Gym/).click();
+  await button(page, "Add Home").click();
+  await searchFor(page, "Indiranagar");
+  await expect(button(page, /^Home Indiranagar/)).toBeVisible();
+  await button(page, "Add a place").click();
+  await searchFor(page, "Nexus Mall");
   await page.getByLabel("Name of this place").fill("Amma's house");
+  await button(page, "Change").click();
+  await searchFor(page, "Whitefield");
   await shot("saved-place");
   await button(page, "Save").click();
-  await expect(button(page, /^Amma's house/)).toBeVisible();
+  await expect(button(page, /^Amma's house Whitefield/)).toBeVisible();
+  await shot("saved-places");
+  await button(page, /^Home Indiranagar/).click();
+  await button(page, "Remove this place").click();
+  await expect(button(page, "Add Home")).toBeVisible();
   await button(page, "Back").click();
 
   await button(page, "Asha Rao: Edit details").click();
-  await page.getByLabel("Name", { exact: true }).fill("Asha Venkataraman");
+  await page.getByLabel("Name", { exact: true }).fill("Ashalatha Venkataraman Subramaniam");
   await shot("details");
   await button(page, "Save").click();
   await expect(page.getByText("Your name is saved.")).toBeVisible();
   await page.goBack();
 
+  await shot("profile-long");
   const download = page.waitForEvent("download");
   await button(page, /^Download my data/).click();
   expect(await json(await (await download).createReadStream())).toMatchObject({
-    profile: { name: "Asha Venkataraman" },
+    profile: { name: "Ashalatha Venkataraman Subramaniam" },
     savedPlaces: [{ name: "Amma's house" }]
   });
 

@@ -8,9 +8,9 @@ import {
   thousandRupeeTrip
 } from "../support/royalties.mjs";
 import { newStaff } from "../support/staff.mjs";
+import { button } from "./support/booking.mjs";
 import { expect, expectAccessible, sharedText, test } from "./support/fixtures.mjs";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const balance = (page) => page.getByRole("group", { name: "Royalty balance" });
 
 test("acceptance 10: a friend's first ride of ₹1,000 adds ₹50 and shows as qualified", async ({

@@ -5,6 +5,8 @@ import { useBackend } from "../../../../test/support/backend.mjs";
 import { newRider } from "../../../../test/support/riders.mjs";
 import { takeRide } from "../../../../test/support/rides.mjs";
 import { newFriend, thousandRupeeTrip } from "../../../../test/support/royalties.mjs";
+import { lowerFare } from "../../rides/completion.mjs";
+import { lockRide } from "../../rides/queries.mjs";
 
 const backend = useBackend();
 
@@ -30,6 +32,18 @@ test("only a friend's first ride earns, and only their first name shows", async 
     balance: 50_00,
     referrals: [{ status: "qualified", royalty: 50_00 }]
   });
+});
+
+test("the royalty follows a lowered first fare, and no later one", async () => {
+  const rider = await newRider(backend);
+  const friend = await newFriend(backend, rider);
+  for (const total of [199_00, 100_00]) {
+    const { ride } = await takeRide(backend, friend);
+    await backend.db.transaction(async (tx) =>
+      lowerFare(backend.services, tx, await lockRide(tx, ride.id), total)
+    );
+    expect(await rider.get("/referrals")).toMatchObject({ balance: 9_95, referrals: [{ royalty: 9_95 }] });
+  }
 });
 
 test("a code that cannot count is refused beside its field", async () => {
