@@ -1,10 +1,10 @@
 import { createApp } from "../../backend/app.mjs";
 import { readConfig } from "../../backend/config.mjs";
 import { createGateways } from "../../backend/gateways/index.mjs";
+import { createCaller } from "../../dev/caller.mjs";
 import { createMovableClock } from "../../dev/clock.mjs";
 import { startInbox } from "../../dev/inbox/inbox.mjs";
 import { devSettings } from "../../dev/settings.mjs";
-import { createCaller } from "./caller.mjs";
 import { createTestDatabase } from "./database.mjs";
 import { openStraightRouter } from "./straightRouter.mjs";
 
