@@ -1,3 +1,4 @@
+import { pages } from "@payana/common/pages.js";
 import * as z from "zod";
 import { cursorInput, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
@@ -20,7 +21,7 @@ export function addReferralRoutes(api, { config, db }) {
       const { items, next } = toPage(await pageReferrals(db, wallet?.id, query.cursor), "createdAt");
       return {
         code: referralCode,
-        link: `${config.publicUrl}/r/${referralCode}`,
+        link: config.publicUrl + pages.referral.replace(":code", referralCode),
         balance: await balanceOf(db, wallet),
         referrals: items.map(referralView),
         next
