@@ -8,7 +8,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  timeout: process.env.SHOTS_DIR ? 600_000 : 120_000,
+  timeout: process.env.SHOTS_DIR ? 240_000 : 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {

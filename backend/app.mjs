@@ -6,6 +6,7 @@ import Fastify, { LogController } from "fastify";
 import { startLoops } from "./background/loops.mjs";
 import { loadFeatures } from "./features/index.mjs";
 import { serveApi } from "./http/api.mjs";
+import { endConnectionsOnClose } from "./http/connections.mjs";
 import { answerError } from "./http/errors.mjs";
 import { securityHeaders } from "./http/securityHeaders.mjs";
 import { logRequest } from "./log.mjs";
@@ -38,6 +39,7 @@ export async function createApp(parts) {
     }
   });
   http.setErrorHandler(answerError);
+  endConnectionsOnClose(http);
   http.addHook("onResponse", logRequest);
   await http.register(helmet, securityHeaders(config));
   await http.register(serveApi, { prefix: "/api", config, features, authenticators });
@@ -56,8 +58,7 @@ export async function createApp(parts) {
       stopLoops = startLoops(loops, log);
     },
     async close() {
-      await stopRealtime();
-      await http.close();
+      await Promise.all([stopRealtime(), http.close()]);
       await stopLoops?.();
       for (const feature of features) await feature.close?.();
       await closeServices(services);
