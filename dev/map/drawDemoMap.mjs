@@ -88,9 +88,13 @@ export function drawDemoMap() {
   const stretches = cutAtJunctions([...readMainRoads(), ...lines]).filter(
     ({ line, from, to }) => line.isMain || ![from, between(from, to, 0.5), to].some(inOpenSpace)
   );
+  const onMainRoads = stretches
+    .filter(({ line }) => line.isMain)
+    .map(({ from, to }) => between(from, to, 0.5));
+  const parks = greens.filter((outline) => !onMainRoads.some((point) => polygonContains(outline, point)));
   return toElements({
     points,
-    areas: [...greens.map((outline) => ({ outline, tags: { leisure: "park" } })), ...openSpaces],
+    areas: [...parks.map((outline) => ({ outline, tags: { leisure: "park" } })), ...openSpaces],
     stretches: largestNetwork(stretches)
   });
 }

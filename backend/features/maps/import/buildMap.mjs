@@ -1,3 +1,4 @@
+import { EventEmitter, once } from "node:events";
 import { metresBetween } from "@payana/common/geo.js";
 import { greatest, least, median, rollup } from "d3-array";
 import { gatherPlaces } from "../../places/build/gatherPlaces.mjs";
@@ -28,24 +29,38 @@ function findCity(places, roads) {
   return { name: null, centre: least(starts, (start) => metresBetween(start, middle)) };
 }
 
+async function buildPlacesAndTiles({ shapes, roads, files, onProgress }) {
+  onProgress("Gathering places");
+  const places = gatherPlaces(shapes);
+  onProgress(`Indexing ${places.length} places`);
+  await writeGazetteer(files.placesFile, {
+    places,
+    names: indexNames(places),
+    roadSamples: sampleRoads(roads)
+  });
+
+  onProgress("Cutting tiles");
+  // Where labels collide, the first in the tile wins, and that is the better known.
+  const drawings = [...shapes.map(drawingOfShape), ...places.map(drawingOfPlace)].filter(Boolean);
+  const tiles = await cutTiles(drawings, files.tilesDir);
+  return { ...findCity(places, roads), bounds: boundsOf(roads), places: places.length, tiles };
+}
+
 /** Turns an extract into the files of one map, in `dir`. */
 export async function buildMap({ pbfFile, dir, onProgress = () => {} }) {
-  const { graphDir, tilesDir, placesFile } = mapFiles(dir);
+  const files = mapFiles(dir);
   onProgress("Reading the file");
   const shapes = await readShapes(pbfFile, (tags) => isRoad(tags) || areaLayer(tags) || kindOf(tags));
   const roads = shapes.filter(({ type, tags }) => type === "line" && isRoad(tags));
   if (!roads.length) throw new Error(`${pbfFile} has no roads.`);
 
-  await buildGraph({ pbfFile, graphDir, onProgress });
-
-  onProgress("Gathering places");
-  const places = gatherPlaces(shapes);
-  onProgress(`Indexing ${places.length} places`);
-  await writeGazetteer(placesFile, { places, names: indexNames(places), roadSamples: sampleRoads(roads) });
-
-  onProgress("Cutting tiles");
-  // Where labels collide, the first in the tile wins, and that is the better known.
-  const labels = places.map(drawingOfPlace);
-  const tiles = await cutTiles([...shapes.map(drawingOfShape), ...labels].filter(Boolean), tilesDir);
-  return { ...findCity(places, roads), bounds: boundsOf(roads), places: places.length, tiles };
+  // Valhalla works in a process of its own, so this one turns to the rest as soon as that has begun.
+  const stages = new EventEmitter().on("stage", onProgress);
+  const graph = buildGraph({
+    pbfFile,
+    graphDir: files.graphDir,
+    onProgress: (words) => stages.emit("stage", words)
+  });
+  await Promise.race([once(stages, "stage"), graph]);
+  return buildPlacesAndTiles({ shapes, roads, files, onProgress }).finally(() => graph);
 }

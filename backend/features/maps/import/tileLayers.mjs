@@ -48,9 +48,9 @@ export function drawingOfShape(shape) {
 }
 
 function labelLayer({ category, fame }) {
+  if (category === "road" || fame < 0.48) return null;
   if (category === "town") return ["town", fame >= 0.95 ? 4 : 7];
-  if (category === "locality") return ["locality", fame >= 0.7 ? 11 : 13];
-  if (category === "road" || fame < 0.45) return null;
+  if (category === "locality") return ["locality", fame >= 0.7 ? 11 : fame >= 0.62 ? 12 : 13];
   return ["landmark", category === "airport" ? 10 : fame >= 0.65 ? 13 : 14];
 }
 
