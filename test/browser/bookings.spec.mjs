@@ -1,3 +1,4 @@
+import { MINUTE } from "@payana/common/durations.js";
 import { newRider } from "../support/riders.mjs";
 import { bookRide, serveRide } from "../support/rides.mjs";
 import { expect, expectAccessible, test } from "./support/fixtures.mjs";
@@ -43,7 +44,7 @@ test("acceptance 11: offline, My bookings lists its cache under a banner, even a
   await expect(airportCard(page)).toContainText("Assigned");
 });
 
-test("a long list comes a page at a time, follows the socket, and is forgotten after a 401", async ({
+test("a long list comes a page at a time, follows the socket and the Notifier, and is forgotten after a 401", async ({
   backend,
   openApp,
   shot
@@ -52,7 +53,7 @@ test("a long list comes a page at a time, follows the socket, and is forgotten a
   for (let number = 1; number <= 22; number++) {
     const ride = await bookRide(rider, {}, { destinationLabel: `Sector ${number}, HSR Layout` });
     await rider.post(`/bookings/${ride.id}/cancel`);
-    await backend.clock.advance(backend.db, 5 * 3600_000);
+    await backend.clock.advance(backend.db, 40 * MINUTE);
   }
   const page = await openApp({ rider, path: "/bookings" });
   await expect(page.getByText("Nothing coming up")).toBeVisible();
@@ -73,8 +74,11 @@ test("a long list comes a page at a time, follows the socket, and is forgotten a
 
   await page.getByRole("radio", { name: "Upcoming" }).click();
   await expect(page.getByText("Nothing coming up")).toBeVisible();
-  await bookAirportRun(rider);
-  await expect(airportCard(page)).toBeVisible();
+  const ride = await bookAirportRun(rider);
+  await airportCard(page).click();
+  await expect(page.getByRole("button", { name: /^Cancel/ })).toBeVisible();
+  await serveRide(backend, rider, ride, { until: "assigned" });
+  await expect(page.getByRole("status").filter({ hasText: "Your trip OTP" })).toContainText(/\d{4}/);
 
   await rider.post("/auth/sign-out", { everywhere: true });
   await page.reload();

@@ -23,7 +23,7 @@ export function OfflineFrame({ children }) {
         </View>
       )}
       <SafeAreaInsetsContext value={online ? insets : { ...insets, top: 0 }}>
-        {children}
+        <View style={styles.frame}>{children}</View>
       </SafeAreaInsetsContext>
     </View>
   );

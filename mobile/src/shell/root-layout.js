@@ -54,9 +54,9 @@ export function RootLayout() {
         <WhenRestored>
           <OfflineFrame>
             <Gate />
+            <ToastHost />
           </OfflineFrame>
         </WhenRestored>
-        <ToastHost />
       </ThemeProvider>
     </PersistQueryClientProvider>
   );

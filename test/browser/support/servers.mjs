@@ -1,6 +1,7 @@
+import { randomInt } from "node:crypto";
 import serveFiles from "@fastify/static";
 import Fastify from "fastify";
-import getPort from "get-port";
+import getPort, { portNumbers } from "get-port";
 import { startBackend } from "../../support/startBackend.mjs";
 import { appFolder } from "./build.mjs";
 
@@ -15,7 +16,8 @@ export async function serveApp() {
 
 /** A backend whose links lead back to itself, so its port is chosen before it starts. */
 export async function startBackendFor(appUrl, { settings, ...options } = {}) {
-  const port = await getPort({ host });
+  // Below the range from which outgoing connections could take it in the meantime.
+  const port = await getPort({ host, port: portNumbers(randomInt(10_000, 32_000), 32_767) });
   return startBackend({
     demoMap: true,
     ...options,

@@ -1,5 +1,6 @@
 import { secondsBetween } from "@payana/common/durations.js";
 import { codeInput } from "@payana/common/inputs.js";
+import { formatPhone } from "@payana/common/phones.js";
 import { useEffect } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,7 +13,7 @@ import { useNow } from "@/hooks/use-service";
 
 const schema = z.object({ code: codeInput });
 
-const readable = ({ phone, email }) => email ?? phone.replace(/(\d{5})(\d{5})$/, "\u00a0$1\u00a0$2");
+const readable = ({ phone, email }) => email ?? formatPhone(phone).replaceAll(" ", "\u00a0");
 
 function useHardwareBack(onBack) {
   useEffect(() => {
