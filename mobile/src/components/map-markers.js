@@ -15,9 +15,11 @@ function Picture({ label, caption, children }) {
   return (
     // Android flattens a view that only lays out, and the marker is then blank.
     <View collapsable={false} role="img" aria-label={label} style={styles.picture}>
-      <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox="-28 -28 56 56">
-        {children}
-      </Svg>
+      <View>
+        <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox="-28 -28 56 56">
+          {children}
+        </Svg>
+      </View>
       {caption && (
         <Text variant="tiny" tone="onAccent" bold allowFontScaling={false} style={styles.caption}>
           {caption}

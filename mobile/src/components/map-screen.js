@@ -10,7 +10,7 @@ import { MapView } from "./map-view";
 export function MapScreen({ map, back, left, right, banner, overlay, footer, contentStyle, children }) {
   const clearance = useClearance();
   const [sheetHeight, setSheetHeight] = useState(0);
-  const padding = { top: clearance.top + sizes.target / 2, bottom: sheetHeight };
+  const padding = { top: clearance.top + sizes.target - space.xs, bottom: sheetHeight };
 
   // A screen under another reports no height.
   const measure = ({ nativeEvent: { layout } }) => layout.height && setSheetHeight(Math.round(layout.height));
