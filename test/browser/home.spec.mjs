@@ -5,7 +5,7 @@ import { mgRoad, serveRide } from "../support/rides.mjs";
 import { button, fillPlace, openedRide, radio, searchFor } from "./support/booking.mjs";
 import { expect, expectAccessible, test } from "./support/fixtures.mjs";
 
-test.use({ backendOptions: { demoMap: true, openRouter } });
+test.use({ backendOptions: { openRouter } });
 
 test("acceptance 2: with location denied a banner shows and the pickup can be typed", async ({
   backend,

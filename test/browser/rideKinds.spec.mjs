@@ -1,11 +1,8 @@
 import { formatMoney } from "@payana/common/money.js";
-import { openRouter } from "../../backend/features/routing/router.mjs";
 import { newRider } from "../support/riders.mjs";
 import { addPromo, mgRoad, serveRide } from "../support/rides.mjs";
 import { button, fillPlace, openedRide, radio, searchFor } from "./support/booking.mjs";
 import { expect, expectAccessible, pickDateTime, test } from "./support/fixtures.mjs";
-
-test.use({ backendOptions: { demoMap: true, openRouter } });
 
 /** Confirms the open form, has the ride driven, pays in cash and finds it in My bookings as `title`. */
 async function rideAndPay({ backend, page, rider }, title) {

@@ -5,8 +5,6 @@ import { kmSouth, mgRoad } from "../support/rides.mjs";
 import { button, openedRide, radio } from "./support/booking.mjs";
 import { expect, expectAccessible, pickDateTime, test } from "./support/fixtures.mjs";
 
-test.use({ backendOptions: { demoMap: true } });
-
 /** Opens the taxi form on a city trip of 10 km and 25 minutes. */
 async function openFares(openApp, rider) {
   await rider.post("/me/places", { kind: "work", place: { ...kmSouth(10), label: "Bannerghatta Road" } });
@@ -62,7 +60,7 @@ test("acceptance 4: a party of 6 in a Mini disables Confirm with a seats message
   await expect(button(page, "Confirm Mini · ₹220")).toBeDisabled();
   await shot("taxi-seats");
 
-  await radio(page, "SUV").click();
+  await button(page, "Choose SUV").click();
   await button(page, /^Confirm SUV · ₹/).click();
   const ride = await openedRide(page, rider);
   expect(ride).toMatchObject({ vehicleClass: "suv", partySize: 6 });

@@ -49,9 +49,11 @@ export function ConfirmBar({ form, chosen, label }) {
   const warning = obstacle?.message ?? [option?.promoRefusal?.message, newFare].filter(Boolean).join(" ");
 
   return (
-    <View style={!warning && styles.snug}>
-      {Boolean(warning) && <Banner tone="warning" icon={CircleAlert} text={warning} />}
-      <FareNote plan={plan} option={option} />
+    <View style={obstacle?.message ? styles.spaced : !warning && styles.snug}>
+      {Boolean(warning) && (
+        <Banner tone="warning" icon={CircleAlert} text={warning} action={obstacle?.offer} />
+      )}
+      {!obstacle?.message && <FareNote plan={plan} option={option} />}
       {obstacle?.remedy ? (
         <Button {...obstacle.remedy} />
       ) : (
@@ -78,6 +80,7 @@ export function ConfirmBar({ form, chosen, label }) {
 }
 
 const styles = StyleSheet.create({
+  spaced: { gap: space.xs },
   snug: { marginTop: -space.xs },
   note: { minHeight: sizes.target },
   words: { flex: 1 }

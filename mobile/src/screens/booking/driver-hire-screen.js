@@ -42,6 +42,12 @@ export function DriverHireScreen() {
             <PromoChip form={form} />
           </View>
         </Row>
+        <Segmented
+          label={t("hire.transmission")}
+          options={transmissions.map((value) => ({ value, label: t(`ride:transmission.${value}`) }))}
+          value={plan.transmission}
+          onChange={(transmission) => changeDraft({ transmission })}
+        />
         <TripEnds form={form} />
         <ListRow
           title={t("startTime.driverHire")}
@@ -69,12 +75,6 @@ export function DriverHireScreen() {
           maxLength={limits.label}
           value={plan.riderCar}
           onChangeText={(riderCar) => changeDraft({ riderCar })}
-        />
-        <Segmented
-          label={t("hire.transmission")}
-          options={transmissions.map((value) => ({ value, label: t(`ride:transmission.${value}`) }))}
-          value={plan.transmission}
-          onChange={(transmission) => changeDraft({ transmission })}
         />
       </MapScreen>
       <PlanDialog form={form} />

@@ -1,12 +1,12 @@
-import { fitsParty, seatsByClass } from "@payana/common/rides.js";
+import { fitsParty, seatsByClass, vehicleClasses } from "@payana/common/rides.js";
 import { retryQuery } from "@/services/query-client";
 import { changeDraft } from "./draft";
 
 const askable = ["pickup", "destination", "scheduledAt", "returnAt"];
 
 /**
- * What stands between a form and Confirm, or null: a `message` for the rider, and the `remedy` that takes
- * Confirm's place if one tap can mend it.
+ * What stands between a form and Confirm, or null: a `message` for the rider, with a `remedy` that takes
+ * Confirm's place or an `offer` that stands beside the message. Both are a button's props.
  */
 export function findObstacle(t, { plan, problem, estimate, ask }, { vehicleClass } = {}) {
   const askFor = (field) => ({ label: t(`ask.${field}`), onPress: () => ask(field) });
@@ -25,5 +25,9 @@ export function findObstacle(t, { plan, problem, estimate, ask }, { vehicleClass
   if (estimate.error) return { message: estimate.error.message, remedy: remedyFor(estimate.error) };
   if (!vehicleClass || fitsParty(vehicleClass, plan.partySize)) return null;
   const seats = seatsByClass[vehicleClass];
-  return { message: t("ride:errors.tooFewSeats", { vehicleClass, seats, partySize: plan.partySize }) };
+  const roomy = vehicleClasses.find((name) => fitsParty(name, plan.partySize));
+  return {
+    message: t("ride:errors.tooFewSeats", { vehicleClass, seats, partySize: plan.partySize }),
+    offer: change(t("switchClass", { name: t(`ride:vehicleClass.${roomy}`) }), { vehicleClass: roomy })
+  };
 }

@@ -3,11 +3,10 @@ import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components";
-import { space } from "@/design/tokens";
 import { useServiceTime } from "@/hooks/use-service";
 import { useSmallScreen } from "@/hooks/use-small-screen";
+import { ChipStrip } from "./chip-strip";
 import { changeDraft } from "./draft";
 import { PromoChip } from "./promo";
 
@@ -29,11 +28,12 @@ export function TaxiChoices({ form }) {
   const { narrow } = useSmallScreen();
   const { plan, ask } = form;
   const { bookingType, scheduledAt, returnAt } = plan;
+  const crowded = narrow || Boolean(scheduledAt ?? plan.promoCode);
 
   return (
-    <View style={styles.choices}>
+    <>
       {bookingType === "rental" && (
-        <View style={styles.row}>
+        <ChipStrip>
           {Object.entries(rentalPackages).map(([name, size]) => (
             <Choice
               key={name}
@@ -43,10 +43,10 @@ export function TaxiChoices({ form }) {
               label={t("ride:rentalPackage", size)}
             />
           ))}
-        </View>
+        </ChipStrip>
       )}
       {bookingType === "outstation" && (
-        <View style={styles.row}>
+        <ChipStrip>
           {tripWays.map((way) => (
             <Choice key={way} plan={plan} field="tripWay" value={way} label={t(`ride:tripWay.${way}`)} />
           ))}
@@ -59,29 +59,24 @@ export function TaxiChoices({ form }) {
               onPress={() => ask("returnAt")}
             />
           )}
-        </View>
+        </ChipStrip>
       )}
-      <View style={styles.row}>
+      <ChipStrip>
         <Choice plan={plan} field="scheduledAt" value={null} label={t("now")} />
         <Chip
           role="radio"
-          icon={!narrow && CalendarClock}
+          icon={!crowded && CalendarClock}
           label={scheduledAt ? time.dateTime(scheduledAt) : t("schedule")}
           selected={Boolean(scheduledAt)}
           onPress={() => ask("scheduledAt")}
         />
         <Chip
-          icon={!narrow && Users}
+          icon={!crowded && Users}
           label={t("riders", { count: plan.partySize })}
           onPress={() => ask("partySize")}
         />
-        <PromoChip form={form} plain={narrow} />
-      </View>
-    </View>
+        <PromoChip form={form} plain={crowded} />
+      </ChipStrip>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { marginVertical: -space.xxs },
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 }
-});

@@ -20,7 +20,7 @@ import { UsualPlaces } from "./usual-places";
 
 function LocationBanner({ here: { trouble, locate }, city }) {
   const { t } = useTranslation("booking");
-  const label = { denied: t("home.allow"), lost: t("common:retry") }[trouble];
+  const label = { denied: t("home.allow"), lost: t("common:retry"), rough: t("common:retry") }[trouble];
   return (
     <Banner
       tone="warning"
@@ -52,7 +52,7 @@ export function HomeScreen() {
   }
 
   function showDevice() {
-    if (here.point) setHomePickup(null);
+    if (here.place) setHomePickup(null);
     recentre();
     here.locate();
   }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { Chip } from "@/components";
-import { space } from "@/design/tokens";
+import { ChipStrip } from "@/screens/booking/chip-strip";
 import { useUsualPlaces } from "@/screens/places/place-queries";
 
 export function UsualPlaces({ onPick }) {
@@ -11,12 +11,7 @@ export function UsualPlaces({ onPick }) {
   if (entries.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip>
       {entries.map(({ key, icon, name, place }) => (
         <Chip
           key={key}
@@ -27,12 +22,8 @@ export function UsualPlaces({ onPick }) {
           style={styles.chip}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
 
-const styles = StyleSheet.create({
-  strip: { marginHorizontal: -space.gutter, marginVertical: -space.xxs },
-  chips: { gap: space.xs, paddingHorizontal: space.gutter },
-  chip: { maxWidth: 200 }
-});
+const styles = StyleSheet.create({ chip: { maxWidth: 200 } });

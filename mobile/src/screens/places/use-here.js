@@ -7,6 +7,7 @@ import { Linking } from "react-native";
 import { usePlaceAt } from "./place-queries";
 
 const JITTER_METRES = 25;
+const ROUGH_METRES = 300;
 const FIX_EVERY = 20 * SECOND;
 const FIX_LASTS = 2 * MINUTE;
 
@@ -22,10 +23,11 @@ export async function readPosition() {
     maximumAge: 0,
     mayShowUserSettingsDialog: false
   });
-  return { lat: coords.latitude, lng: coords.longitude };
+  return { lat: coords.latitude, lng: coords.longitude, rough: coords.accuracy > ROUGH_METRES };
 }
 
-const ignoreJitter = (last, next) => (last && metresBetween(last, next) < JITTER_METRES ? last : next);
+const ignoreJitter = (last, next) =>
+  last?.rough === next.rough && metresBetween(last, next) < JITTER_METRES ? last : next;
 
 function useDevicePoint() {
   const focused = useIsFocused();
@@ -63,17 +65,18 @@ function useDevicePoint() {
 }
 
 /**
- * Where the device is: its `point` on our map, and then the named `place`. Failing that, `trouble` is
- * "denied", "lost" or "outside". `locate()` tries again, asking for permission if need be.
+ * Where the device is: its `point` on our map, and the named `place` if that is exact enough for a pickup.
+ * Otherwise `trouble` is "denied", "lost", "outside" or "rough". `locate()` tries again.
  */
 export function useHere() {
   const device = useDevicePoint();
   const named = usePlaceAt(device.point);
-  const trouble = device.trouble || (named.error?.code === "areaNotServed" ? "outside" : null);
+  const outside = named.error?.code === "areaNotServed";
+  const trouble = device.trouble || (outside && "outside") || (device.point?.rough && "rough");
 
   return {
-    point: trouble ? null : device.point,
-    place: named.data ?? null,
+    point: outside ? null : device.point,
+    place: trouble ? null : named.data,
     locating: !trouble && named.isPending && !named.isPaused,
     trouble,
     locate: device.locate
