@@ -28,7 +28,11 @@ async function applyPromo(page, code) {
   await button(page, "Apply").click();
 }
 
-test("a 04:30 airport run is scheduled with a promo, driven and paid", async ({ backend, openApp, shot }) => {
+test("a 04:30 airport run is scheduled with a promo, driven and paid, and its return is booked", async ({
+  backend,
+  openApp,
+  shot
+}) => {
   await addPromo(backend, { code: "EARLY50", flat: 50_00 });
   const rider = await newRider(backend);
   const page = await openApp({ rider, at: mgRoad });
@@ -48,6 +52,18 @@ test("a 04:30 airport run is scheduled with a promo, driven and paid", async ({ 
 
   const ride = await rideAndPay({ backend, page, rider }, "Taxi to Kempegowda");
   expect(ride).toMatchObject({ scheduledAt: "2027-01-11T23:00:00.000Z", discount: 50_00 });
+
+  await button(page, /^Taxi to Kempegowda/).click();
+  await button(page, "Book the return").click();
+  await button(page, /^Confirm Mini · ₹/).click();
+  expect(await openedRide(page, rider)).toMatchObject({
+    pickup: ride.destination,
+    destination: ride.pickup,
+    scheduledAt: null,
+    discount: 0
+  });
+  await button(page, "Back").click();
+  await expect(page.getByRole("tab", { name: "Home", selected: true })).toBeVisible();
 });
 
 test("a rental's stops are reordered and removed, and it is driven and paid", async ({

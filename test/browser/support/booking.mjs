@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 export const button = (page, name) => page.getByRole("button", { name, exact: true });
 export const radio = (page, name) => page.getByRole("radio", { name });
 
@@ -15,8 +17,11 @@ export async function fillPlace(page, field, name) {
   await searchFor(page, name);
 }
 
-/** Waits for the ride's screen, and gives the booking as the server has it. */
+/** Waits for a ride's Searching screen, and gives the booking as the server has it. */
 export async function openedRide(page, rider) {
-  await page.waitForURL("**/ride/*");
-  return rider.get(`/bookings/${page.url().split("/").at(-1)}`);
+  await expect(button(page, "Cancel ride")).toBeVisible();
+  const atAddress = () => rider.get(`/bookings/${page.url().split("/").at(-1)}`);
+  // The address passes through earlier screens while the browser's history unwinds.
+  await expect(async () => expect((await atAddress()).status).toBe("searching")).toPass({ timeout: 15_000 });
+  return atAddress();
 }
