@@ -24,7 +24,7 @@ export function createLocalNotifier() {
     otps.set(ride.id, ride.otp);
     if (!isNews) return;
     for (const type of types) {
-      const message = { type, bookingId: ride.id, ...wording[i18n.language][type](ride) };
+      const message = { type, bookingId: ride.id, ...(wording[i18n.language] ?? wording.en)[type](ride) };
       handlers.forEach((handler) => handler(message));
     }
   }
