@@ -108,9 +108,9 @@ export function findTerms(names, piece) {
   if (!/\d$/.test(text) && (isLast || (count === 1 && text.length > 2))) findCompletions(names, piece, offer);
 
   // A wrong digit is another address, not a slip.
-  if (text.length > 2 && !/\d/.test(text)) {
+  if (piece.mayBeMisspelt && text.length > 2 && !/\d/.test(text)) {
     findSoundAlikes(names, piece, offer);
-    const mayBeMistyped = text.length > 3 && (count === 1 || piece.first === 0);
+    const mayBeMistyped = text.length > 3;
     if (mayBeMistyped) findMistyped(names, piece, startingWith(names, text[0]), offer);
     // The first letter is seldom the wrong one, so others are tried only when all else has failed.
     if (mayBeMistyped && count === 1 && !found.size)

@@ -8,7 +8,8 @@ const KIND_WORD = 0.95;
 const WORD_IGNORED = 0.8;
 const WEAK_MATCH = 0.4;
 const SLIGHT_WORD = 0.08;
-const NAMES_PER_PIECE = 800;
+const COMMON_NAMES = 600;
+const BEST_KNOWN_NAMES = 250;
 const INVITED = -1;
 
 // A search runs to its end without a pause, so all share this working space and none allocates its own.
@@ -29,7 +30,7 @@ export function matchNames({ starts, postings, shares, placeOfName, firstNames }
   const found = [];
 
   function admit(name) {
-    cells.fill(0, found.length * width, (found.length + 1) * width);
+    for (let word = 0; word < width; word++) cells[found.length * width + word] = 0;
     slots[name] = found.push(name);
   }
 
@@ -43,30 +44,31 @@ export function matchNames({ starts, postings, shares, placeOfName, firstNames }
     for (let cell = row; cell < row + count; cell++) if (match > cells[cell]) cells[cell] = match;
   }
 
-  const common = [];
   for (const piece of pieces) {
-    let size = 0;
-    for (const id of piece.terms.keys()) size += starts[id + 1] - starts[id];
-    if (size > NAMES_PER_PIECE) common.push(piece);
-    piece.terms.forEach((quality, id) => {
-      const crowd = quality === 1 ? starts[id + 1] - starts[id] : size;
-      const lastName = (total * NAMES_PER_PIECE) / crowd;
-      for (let at = starts[id]; at < starts[id + 1] && postings[at] >>> MOST_WORDS <= lastName; at++) {
-        note(piece, quality, postings[at]);
+    const { ids, qualities, size } = piece.terms;
+    for (let term = 0; term < ids.length; term++) {
+      const start = starts[ids[term]];
+      const end = starts[ids[term] + 1];
+      const crowd = qualities[term] === 1 ? end - start : size;
+      const lastName = crowd > COMMON_NAMES ? (total * BEST_KNOWN_NAMES) / crowd : total;
+      for (let at = start; at < end && postings[at] >>> MOST_WORDS <= lastName; at++) {
+        note(piece, qualities[term], postings[at]);
       }
-    });
+    }
   }
 
+  const common = pieces.filter(({ terms }) => terms.size > COMMON_NAMES);
   function widen(placeIds) {
     for (const id of placeIds) {
       for (let name = firstNames[id]; placeOfName[name] === id; name++) slots[name] ||= INVITED;
     }
     for (const piece of common) {
-      piece.terms.forEach((quality, id) => {
-        for (let at = starts[id], end = starts[id + 1]; at < end; at++) {
-          if (slots[postings[at] >>> MOST_WORDS]) note(piece, quality, postings[at]);
+      const { ids, qualities } = piece.terms;
+      for (let term = 0; term < ids.length; term++) {
+        for (let at = starts[ids[term]], end = starts[ids[term] + 1]; at < end; at++) {
+          if (slots[postings[at] >>> MOST_WORDS]) note(piece, qualities[term], postings[at]);
         }
-      });
+      }
     }
   }
 

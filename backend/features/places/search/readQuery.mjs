@@ -1,9 +1,9 @@
-import { max, sum } from "d3-array";
+import { sum } from "d3-array";
 import { categoriesCalled } from "../kinds.mjs";
 import { inIndianScript } from "../words/latin.mjs";
 import { synonyms } from "../words/synonyms.mjs";
 import { speltInitials, wordsOf } from "../words/words.mjs";
-import { findTerms } from "./findTerms.mjs";
+import { lookUpPiece } from "./lookUpPiece.mjs";
 import { wordWeight } from "./terms.mjs";
 
 const MOST_TYPED_WORDS = 12;
@@ -25,18 +25,21 @@ function initialsFor(words) {
   return [words[0].text[0] + words[1].text[0] + words[2].text];
 }
 
-function* piecesOf(words) {
+function* piecesOf(names, words) {
   for (let first = 0; first < words.length; first++) {
     for (let count = 1; count <= Math.min(MOST_JOINED, words.length - first); count++) {
       const run = words.slice(first, first + count);
-      yield {
-        first,
-        count,
+      const isTransliterated = run.some((word) => word.isTransliterated);
+      const terms = lookUpPiece(names, {
         text: run.map(({ text }) => text).join(""),
         initials: initialsFor(run),
+        count,
         isLast: first + count === words.length,
-        isTransliterated: run.some(({ isTransliterated }) => isTransliterated)
-      };
+        isTransliterated,
+        // Trying every misspelling of every run of words would cost much and find little.
+        mayBeMisspelt: count === 1 || (count === 2 && (first === 0 || isTransliterated))
+      });
+      yield { first, count, terms };
     }
   }
 }
@@ -57,15 +60,14 @@ export function readQuery(names, parts) {
       }))
     )
     .slice(0, MOST_TYPED_WORDS);
-  const pieces = Array.from(piecesOf(words), (piece) => ({ ...piece, terms: findTerms(names, piece) }));
+  const pieces = [...piecesOf(names, words)];
 
   const weights = pieces
     .filter(({ count }) => count === 1)
-    .map(({ text, terms }, at) => {
-      const best = max(terms.values());
-      const uses = max(terms, ([id, quality]) => (quality > best - 0.1 ? names.uses[id] : 0));
-      const weight = wordWeight(text, uses ?? 0, names.placeOfName.length) * (terms.size ? 1 : UNKNOWN_WORD);
-      return weight * (at > 0 && STATE_OR_COUNTRY.test(text) ? ADDRESS_END : words[at].stress);
+    .map(({ terms }, at) => {
+      const { text, stress } = words[at];
+      const weight = wordWeight(text, terms.uses, names.placeOfName.length) * (terms.size ? 1 : UNKNOWN_WORD);
+      return weight * (at > 0 && STATE_OR_COUNTRY.test(text) ? ADDRESS_END : stress);
     });
   const total = sum(weights);
   const categories = new Map(

@@ -44,19 +44,23 @@ function rank(gazetteer, query, near) {
   const fromAreas = mostCredit();
 
   const best = createShortlist(SHORTLIST);
+  let leastFit = LEAST_FIT;
   matches.found.forEach((name, slot) => {
-    const ownFit = matches.fit(slot);
     const fitAtMost = matches.fit(slot, fromAreas);
-    if (ownFit < LEAST_OWN_FIT || fitAtMost < LEAST_FIT) return;
+    if (fitAtMost < leastFit) return;
+    const ownFit = matches.fit(slot);
+    if (ownFit < LEAST_OWN_FIT) return;
     const id = names.placeOfName[name];
     const standing = WORTH.coverage * matches.coverage(slot) + standingOf(id, name);
     if (!best.wants(WORTH.fit * fitAtMost + standing)) return;
     const fit = fitAtMost > ownFit ? matches.fit(slot, creditFor(id)) : ownFit;
-    if (fit < LEAST_FIT) return;
+    if (fit < leastFit) return;
     const score = WORTH.fit * fit + standing - remoteness(id);
-    if (best.wants(score)) best.add({ id, fit, score });
+    if (!best.wants(score)) return;
+    best.add({ id, fit, score });
+    leastFit = Math.max(leastFit, fit - FIT_SPREAD);
   });
-  return best.entries.filter(({ fit }) => fit > best.entries[0].fit - FIT_SPREAD);
+  return best.entries.filter(({ fit }) => fit >= leastFit);
 }
 
 /** An address often opens with a flat or building that the map lacks. Its street or locality will do. */
