@@ -3,6 +3,8 @@ import { columnsAndValues, sql } from "../../db/sql.mjs";
 export const listContacts = (db, userId) =>
   db.rows(sql`select id, name, phone from trusted_contacts where user_id = ${userId} order by name, phone`);
 
+export const hasContacts = async (db, userId) => (await listContacts(db, userId)).length > 0;
+
 export const findContact = (db, id) => db.row(sql`select * from trusted_contacts where id = ${id}`);
 
 export const insertContact = (tx, contact) =>

@@ -19,7 +19,7 @@ export const findRideAtHand = (db, { userId, bookingId, endedAfter }) =>
   db.row(sql`
     select * from rides
     where user_id = ${userId} and (id = ${bookingId} or status in ('arriving', 'started')
-      or (status in ('searching', 'assigned') and scheduled_at is null)
+      or (scheduled_at is null and (status = 'assigned' or status = 'searching' and excluded_drivers <> '{}'))
       or (status = 'completed' and ended_at > ${endedAfter}))
     order by status = 'started' desc, id = ${bookingId} desc, start_at desc limit 1`);
 

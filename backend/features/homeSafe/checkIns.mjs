@@ -4,7 +4,7 @@ import { limits } from "@payana/common/limits.js";
 import { tellRider } from "../../realtime.mjs";
 import { findUser } from "../accounts/queries.mjs";
 import { textContacts } from "../contacts/contacts.mjs";
-import { listContacts } from "../contacts/queries.mjs";
+import { hasContacts, listContacts } from "../contacts/queries.mjs";
 import { driverInWords } from "../rides/notices.mjs";
 import { flagRide, lockRide } from "../rides/queries.mjs";
 import { shareRide } from "../sharing/links.mjs";
@@ -79,7 +79,9 @@ export const actOnCheckIn = (services, { rideId }) =>
     const awaited = await findCheckIn(tx, rideId);
     if (!awaited || awaited.alertedAt) return;
 
-    if (now >= awaited.dueAt) {
+    if (!(await hasContacts(tx, ride.userId))) {
+      await deleteCheckIn(tx, rideId);
+    } else if (now >= awaited.dueAt) {
       await saveCheckIn(tx, { ...awaited, alertedAt: now });
       await textContactsAbout(
         services,

@@ -1,4 +1,5 @@
 import { isNight } from "@payana/common/support.js";
+import { hasContacts } from "../contacts/queries.mjs";
 import { countFromEnd, expectCheckIn, textContactsAbout } from "./checkIns.mjs";
 import { findSettings } from "./queries.mjs";
 
@@ -14,5 +15,5 @@ export async function followRide(services, tx, { ride, action }) {
 
   const { shareAtNight, checkInAtNight } = await findSettings(tx, ride.userId);
   if (shareAtNight) await textContactsAbout(services, tx, ride, "safety:nightRide");
-  if (checkInAtNight) await expectCheckIn(services, tx, ride);
+  if (checkInAtNight && (await hasContacts(tx, ride.userId))) await expectCheckIn(services, tx, ride);
 }

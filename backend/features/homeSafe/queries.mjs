@@ -18,7 +18,7 @@ export const findCheckIn = (db, rideId) => db.row(sql`select * from check_ins wh
 export const listCheckIns = (db, userId) =>
   db.rows(sql`
     select ride_id as booking_id, due_at, alerted_at,
-      status <> 'started' or reminded or alerted_at is not null as pressing
+      reminded or coalesce(ended_at, reported_ended_at, alerted_at) is not null as pressing
     from check_ins join rides on rides.id = ride_id where check_ins.user_id = ${userId} order by due_at`);
 
 export const saveCheckIn = (tx, checkIn) =>

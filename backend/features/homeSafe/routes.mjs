@@ -2,7 +2,7 @@ import * as z from "zod";
 import { route } from "../../http/route.mjs";
 import { idParams, moment } from "../../http/schemas.mjs";
 import { Refusal } from "../../refusal.mjs";
-import { listContacts } from "../contacts/queries.mjs";
+import { hasContacts } from "../contacts/queries.mjs";
 import { lockRide } from "../rides/queries.mjs";
 import { ridersOwn } from "../rides/riderActions.mjs";
 import { checkIn, expectCheckIn } from "./checkIns.mjs";
@@ -24,7 +24,7 @@ const homeSafe = settings.extend({
 });
 
 async function checkHasContacts(db, userId) {
-  if (!(await listContacts(db, userId)).length) throw new Refusal(409, "safety:noContacts");
+  if (!(await hasContacts(db, userId))) throw new Refusal(409, "safety:noContacts");
 }
 
 export function addHomeSafeRoutes(api, services) {

@@ -12,9 +12,10 @@ export function bestPosition({ ride, phone }, now) {
     source,
     ageSeconds: Math.max(0, secondsBetween(fix.at, now))
   });
-  const car = ride?.fixAt
-    ? aged({ lat: ride.lat, lng: ride.lng, heading: ride.heading, at: ride.fixAt }, "driver")
-    : null;
+  const car =
+    ride?.fixAt && !ride.reportedEndedAt
+      ? aged({ lat: ride.lat, lng: ride.lng, heading: ride.heading, at: ride.fixAt }, "driver")
+      : null;
   if (!phone) return car;
 
   const rider = aged(phone, "rider");

@@ -21,7 +21,7 @@ export async function checkHours(services, tx, { type }) {
 /** A driver who drops the ride just before a report or an SOS is still the one that it is about. */
 export async function aboutRide(tx, ride, seenDriverId) {
   const drivers = [...ride.excludedDrivers, ride.driverId].filter(Boolean);
-  const driverId = drivers.includes(seenDriverId) ? seenDriverId : drivers.at(-1);
+  const driverId = drivers.includes(seenDriverId) ? seenDriverId : (drivers.at(-1) ?? null);
   const isPresent = driverId === ride.driverId;
   const driver = driverId && (isPresent ? ride.driver : driverOnRide(await findDriver(tx, driverId), ride));
   return { rideId: ride.id, driverId, driver };

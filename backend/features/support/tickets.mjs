@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { HOUR } from "@payana/common/durations.js";
 import { tellRider, tellStaff } from "../../realtime.mjs";
 import { Refusal } from "../../refusal.mjs";
 import { randomReadable } from "../../secrets.mjs";
@@ -23,8 +24,8 @@ export async function createTicket({ clock }, tx, fields) {
   return ticket;
 }
 
-/** A closed app hears nothing, so the first answer to a ticket is also announced by SMS. */
-async function textFirstAnswer({ outbox }, tx, { userId, reference }) {
+/** A closed app hears nothing, so an answer after a quiet hour is also announced by SMS. */
+async function textRider({ outbox }, tx, { userId, reference }) {
   const { phone, language } = await findUser(tx, userId);
   if (phone)
     await outbox.sms(tx, {
@@ -41,14 +42,15 @@ export async function addReply(services, tx, ticket, reply) {
   const earlier = await listReplies(tx, ticket.id);
   checkRoom(earlier, reply.sender);
 
+  const now = services.clock.now();
   const byStaff = reply.sender === "staff";
-  await insertReply(tx, { ...reply, id: randomUUID(), ticketId: ticket.id, at: services.clock.now() });
+  await insertReply(tx, { ...reply, id: randomUUID(), ticketId: ticket.id, at: now });
   await updateTicket(tx, ticket.id, {
     awaitsStaff: !byStaff,
     unreadByRider: byStaff || ticket.unreadByRider
   });
-  if (byStaff && !earlier.some(({ sender }) => sender === "staff"))
-    await textFirstAnswer(services, tx, ticket);
+  if (byStaff && !earlier.some(({ sender, at }) => sender === "staff" && now - at < HOUR))
+    await textRider(services, tx, ticket);
   await announce(tx, ticket);
   return ticket;
 }

@@ -41,12 +41,14 @@ test("the SOS link outlives a driver ending the trip, and the ordinary link does
 
 test("the car stands in for a rider's phone that falls silent during the trip", async () => {
   const rider = await newRiderWithContact(backend);
-  const { driver } = await takeRide(backend, rider, { until: "started" });
+  const { ride, driver } = await takeRide(backend, rider, { until: "started" });
   await raiseSos(rider, { position: mgRoad });
   const [sms] = await textsTo(backend, rider.contact);
   expect((await followLink(backend, sms)).position.source).toBe("rider");
   await driver.drive([mgRoad, kmSouth(1)], 2);
   expect((await followLink(backend, sms)).position.source).toBe("driver");
+  await rider.post(`/bookings/${ride.id}/ended`);
+  expect((await followLink(backend, sms)).position.source).toBe("rider");
 });
 
 test("the link lasts six hours at most, and a later SOS sends a new one", async () => {

@@ -71,6 +71,13 @@ test("a check-in asked for by day, and made in time, tells nobody", async () => 
   expect(await told()).toEqual([]);
 });
 
+test("it never claims to have alerted a contact who was removed", async () => {
+  const { rider } = await tripAt("23:00", { checkInAtNight: true });
+  await rider.delete(`/me/contacts/${rider.contact.id}`);
+  await backend.advance(HOUR);
+  expect((await rider.get("/me/home-safe")).checkIns).toEqual([]);
+});
+
 test("it cannot be switched on with nobody to tell", async () => {
   const rider = await newRider(backend);
   await expect(rider.patch("/me/home-safe", { shareAtNight: true })).rejects.toMatchObject({

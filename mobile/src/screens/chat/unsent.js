@@ -24,6 +24,8 @@ const changeMessages = (change) => useUnsent.setState(({ messages }) => ({ messa
 const mark = (id, state) =>
   changeMessages((all) => all.map((message) => (message.id === id ? { ...message, state } : message)));
 
+const forget = (id) => changeMessages((all) => all.filter((message) => message.id !== id));
+
 export function useDraft(thread) {
   const setDraft = (text) =>
     useUnsent.setState(({ drafts }) => ({ drafts: { ...drafts, [thread]: text || undefined } }));
@@ -32,15 +34,19 @@ export function useDraft(thread) {
 
 /** A thread's messages, with those on their way. A message's id is its key, so a resend never doubles it. */
 export function useSending({ thread, delivered, send }) {
-  const unsent = useUnsent(({ messages }) => messages).filter(
-    (message) => message.thread === thread && !delivered.some(({ clientKey }) => clientKey === message.id)
-  );
+  const written = useUnsent(({ messages }) => messages).filter((message) => message.thread === thread);
+  const hasArrived = ({ id }) => delivered.some(({ clientKey }) => clientKey === id);
+  const unsent = written.filter((message) => !hasArrived(message));
+
+  // A message can arrive although the answer to it was lost.
+  const arrivedId = written.find(hasArrived)?.id;
+  useEffect(() => void (arrivedId && forget(arrivedId)), [arrivedId]);
 
   async function deliver({ id, text }) {
     mark(id, "sending");
     try {
       await send(text, id);
-      changeMessages((all) => all.filter((message) => message.id !== id));
+      forget(id);
     } catch (error) {
       mark(id, "failed");
       if (!error.unanswered) showError(error);

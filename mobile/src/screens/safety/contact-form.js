@@ -24,7 +24,7 @@ export function ContactForm({ open, onClose }) {
   });
 
   async function pick() {
-    const picked = await pickContact();
+    const picked = await pickContact().catch(() => ({ denied: true }));
     if (picked?.denied) showError(t("contacts.denied"));
     else if (picked) form.reset(picked, { keepDefaultValues: true });
   }

@@ -4,7 +4,7 @@ import Phone from "lucide-react-native/icons/phone";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, DiscardGuard, EmptyState, FormInput, goBack, Screen, Text } from "@/components";
+import { Button, DiscardGuard, EmptyState, FormInput, goBack, Screen, Text } from "@/components";
 import { useAction } from "@/hooks/use-action";
 import { useCheckedForm } from "@/hooks/use-checked-form";
 import { support } from "@/screens/support/support-queries";
@@ -58,11 +58,7 @@ function Report({ ride }) {
         />
       ) : (
         <>
-          {seen.driver && (
-            <Card>
-              <DriverCard ride={seen} />
-            </Card>
-          )}
+          {seen.driver && <DriverCard ride={seen} />}
           <Text tone="soft">{t(`report.${when}.intro`)}</Text>
           <FormInput form={form} name="text" label={t("report.label")} multiline />
           <DiscardGuard when={form.formState.isDirty} />

@@ -116,5 +116,5 @@ export function PastRideHelp({ ride }) {
 
 const styles = StyleSheet.create({
   actions: { alignItems: "flex-start" },
-  action: { flexGrow: 1, flexShrink: 1 }
+  action: { minWidth: "23%", flexGrow: 1, flexShrink: 1 }
 });

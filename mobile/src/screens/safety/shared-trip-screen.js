@@ -3,8 +3,9 @@ import { useLocalSearchParams } from "expo-router";
 import Link2Off from "lucide-react-native/icons/link-2-off";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Button, Card, EmptyState, QueryState, Screen } from "@/components";
+import { StyleSheet, View } from "react-native";
+import { Button, EmptyState, QueryState, Screen } from "@/components";
+import { colors, space } from "@/design/tokens";
 import { useParts } from "@/device/parts";
 import { useAction } from "@/hooks/use-action";
 import { safety } from "./safety-queries";
@@ -47,9 +48,9 @@ export function SharedTripScreen() {
       <QueryState query={query}>
         {() =>
           url ? (
-            <Card style={styles.frame}>
+            <View style={styles.frame}>
               <WebView url={url} title={t("share.title")} />
-            </Card>
+            </View>
           ) : (
             <EmptyState icon={Link2Off} tone="muted" title={t("share.off")} text={t("share.offText")} />
           )
@@ -59,4 +60,12 @@ export function SharedTripScreen() {
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, padding: 0 } });
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    marginHorizontal: -space.gutter,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline
+  }
+});

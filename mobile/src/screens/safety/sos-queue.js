@@ -15,6 +15,7 @@ export const useQueuedSos = () => useQueue(({ sos }) => sos);
 export const queueSos = (about) =>
   useQueue.setState(({ sos }) => ({ sos: sos ?? { ...about, key: randomUUID() } }));
 
-export const clearSos = () => useQueue.setState({ sos: null });
+export const markDelivered = (key) =>
+  useQueue.setState(({ sos }) => ({ sos: sos?.key === key ? null : sos }));
 
-onSessionEnd(clearSos);
+onSessionEnd(() => useQueue.setState({ sos: null }));

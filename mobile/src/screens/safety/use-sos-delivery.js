@@ -3,10 +3,10 @@ import { useEffect } from "react";
 import { keepTicket, support, useOpenEmergency } from "@/screens/support/support-queries";
 import { refreshTopic } from "@/services/query-client";
 import { safety } from "./safety-queries";
-import { clearSos, useQueuedSos } from "./sos-queue";
+import { markDelivered, useQueuedSos } from "./sos-queue";
 import { lastPosition, useSosPosition } from "./use-sos-position";
 
-const RETRY_EVERY = 2 * SECOND;
+const RETRY_EVERY = 4 * SECOND;
 
 async function deliver({ key, bookingId, questionId }) {
   // The answer tells staff why. The SOS itself does not wait for it.
@@ -16,7 +16,7 @@ async function deliver({ key, bookingId, questionId }) {
       () => {}
     );
   keepTicket(await support.open({ type: "emergency", bookingId, position: lastPosition() }, key));
-  clearSos();
+  markDelivered(key);
   refreshTopic("support");
 }
 
