@@ -87,6 +87,8 @@ test("an SOS with no signal offers an SMS, outlives a restart, and is delivered 
   await staff.post(`/staff/emergencies/${emergencies[0].id}/acknowledge`);
   await see(page, "Our safety team is on it");
   await shot("sos-acknowledged");
+  await staff.post(`/staff/tickets/${emergencies[0].id}/close`);
+  await see(page, "Our team has closed your emergency");
 });
 
 test("chat shows a badge, never doubles a resend, keeps markup as text, and is read-only afterwards", async ({

@@ -3,9 +3,10 @@ import { useLocalSearchParams } from "expo-router";
 import Headset from "lucide-react-native/icons/headset";
 import Phone from "lucide-react-native/icons/phone";
 import Siren from "lucide-react-native/icons/siren";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, Icon, Row, Screen, Tappable, Text } from "@/components";
+import { Banner, Button, Icon, Row, Screen, Tappable, Text } from "@/components";
 import { colors, radii, space, tint } from "@/design/tokens";
 import { useService } from "@/hooks/use-service";
 import { useOpenEmergency } from "@/screens/support/support-queries";
@@ -41,6 +42,8 @@ export function SosScreen() {
   const { supportPhone } = useService();
   const queued = useQueuedSos();
   const emergency = useOpenEmergency();
+  const [wasOpen, setWasOpen] = useState(false);
+  if (emergency && !wasOpen) setWasOpen(true);
   const position = useSosPosition({ enabled: true });
   const stage = sosStage(queued, emergency);
   const locationOff = position.data === null || position.errorUpdatedAt > position.dataUpdatedAt;
@@ -79,6 +82,7 @@ export function SosScreen() {
 
   return (
     <Screen back title={t("support:type.emergency")} footer={footer} contentStyle={styles.content}>
+      {!stage && wasOpen && <Banner tone="success" icon={Headset} text={t("sos.closed")} />}
       {!stage && <Trigger onPress={send} />}
       {queued && <QueuedSos bookingId={queued.bookingId} />}
       {!queued && emergency && (
