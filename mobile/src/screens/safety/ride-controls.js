@@ -10,6 +10,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Banner, Button, IconButton, ListRow, Row, Switch } from "@/components";
+import { space } from "@/design/tokens";
 import { useLive } from "@/hooks/use-ride";
 import { useServiceTime } from "@/hooks/use-service";
 import { ticketLooks } from "@/screens/support/ticket-card";
@@ -115,6 +116,6 @@ export function PastRideHelp({ ride }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { alignItems: "flex-start" },
-  action: { minWidth: "23%", flexGrow: 1, flexShrink: 1 }
+  actions: { alignItems: "flex-start", marginHorizontal: -space.xs },
+  action: { minWidth: "21%", paddingHorizontal: space.xxs, flexGrow: 1, flexShrink: 1 }
 });
