@@ -44,5 +44,8 @@ export const limits = {
   guestsPerRoom: 4,
   nights: 30,
   travelDaysAhead: 365,
+  priceRupees: 50_000,
+  rateRupees: 500,
+  promoUses: 10_000_000,
   minimumWithdrawal: 500_00
 };

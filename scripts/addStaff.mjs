@@ -1,10 +1,11 @@
 import { emailInput } from "@payana/common/inputs.js";
 import { staffRoles } from "@payana/common/staff.js";
+import { systemClock } from "../backend/clock.mjs";
 import { runCommand } from "../backend/command.mjs";
 import { readConfig } from "../backend/config.mjs";
 import { migrate } from "../backend/db/migrate.mjs";
 import { openDatabase } from "../backend/db/pool.mjs";
-import { saveMember } from "../backend/features/staff/queries.mjs";
+import { addMember } from "../backend/features/staff/members.mjs";
 
 await runCommand(async () => {
   const email = emailInput.safeParse(process.argv[2]).data;
@@ -15,7 +16,7 @@ await runCommand(async () => {
   const config = readConfig(process.env, ["DATABASE_URL"]);
   await migrate(config.databaseUrl);
   const db = openDatabase(config);
-  await saveMember(db, { email, role });
+  await addMember({ clock: systemClock, db }, { email, role });
   await db.close();
   console.log(`${email} can now sign in at /staff as ${role}.`);
 });

@@ -13,7 +13,8 @@ create table staff_sessions (
 -- Holds ids and figures, never a rider's details, so that erasing a rider leaves it whole.
 create table audit_log (
   id uuid primary key default gen_random_uuid(),
-  staff_email text not null,
+  -- Null for what an operator did on the command line.
+  staff_email text,
   action text not null,
   subject text not null,
   details jsonb not null,

@@ -4,7 +4,7 @@ import { addPromoUses, countRiderUses, findPromo, lockPromo } from "./queries.mj
 
 const refuse = (code, details) => new Refusal(409, `fares:${code}`, { field: "promoCode", ...details });
 
-function promoRefusal(promo, { now, riderUses, fare = Infinity }) {
+export function promoRefusal(promo, { now, riderUses, fare = Infinity }) {
   if (!promo) return refuse("promoUnknown");
   if (promo.startsAt && now < promo.startsAt) return refuse("promoNotStarted");
   if (promo.endsAt && now >= promo.endsAt) return refuse("promoExpired");

@@ -1,4 +1,5 @@
 import { columnsAndValues, sql } from "../../db/sql.mjs";
+import { pageClause } from "../../http/paging.mjs";
 
 export const saveMember = (db, member) =>
   db.row(sql`
@@ -22,3 +23,10 @@ export const deleteOldStaffSessions = (db, { now }) =>
   db.row(sql`delete from staff_sessions where expires_at < ${now}`);
 
 export const insertAuditEntry = (db, entry) => db.row(sql`insert into audit_log ${columnsAndValues(entry)}`);
+
+export const listAuditEntries = (db, cursor) =>
+  db.rows(sql`select * from audit_log where true ${pageClause("at", "id", { cursor })}`);
+
+export const listMembers = (db) => db.rows(sql`select * from staff order by email`);
+
+export const deleteMember = (tx, id) => tx.row(sql`delete from staff where id = ${id} returning *`);

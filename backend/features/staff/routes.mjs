@@ -4,7 +4,7 @@ import * as z from "zod";
 import { route } from "../../http/route.mjs";
 import { sendStaffCode, signStaffIn, signStaffOut } from "./signIn.mjs";
 
-const member = z.object({ id: z.string(), email: z.string(), role: z.enum(staffRoles) });
+export const member = z.object({ id: z.string(), email: z.string(), role: z.enum(staffRoles) });
 
 export function addStaffRoutes(api, services) {
   api.post(

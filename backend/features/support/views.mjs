@@ -10,13 +10,18 @@ export const ticketView = async (db, ticket) => ({
   replies: await listReplies(db, ticket.id)
 });
 
+/** A driver as they were on a ride or ticket, for staff. */
+export async function driverView(db, { driverId, driver }) {
+  const record = driverId && (await findDriver(db, driverId));
+  return record && { ...driver, id: driverId, suspendedByStaff: record.suspendedByStaff };
+}
+
 /** The trip, its driver and the rider's whereabouts, for staff. */
 export async function sceneOf({ clock, db }, { rideId, driverId, driver, position: phone }) {
   const ride = rideId && (await findRideInFull(db, rideId));
-  const record = driverId && (await findDriver(db, driverId));
   return {
     trip: ride,
-    driver: record && { ...driver, id: driverId, suspendedByStaff: record.suspendedByStaff },
+    driver: await driverView(db, { driverId, driver }),
     position: bestPosition({ ride, phone }, clock.now())
   };
 }

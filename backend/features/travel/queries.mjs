@@ -39,7 +39,7 @@ export const hasBookings = async (db, userId) =>
 export const deleteBookings = (db, userId) =>
   db.row(sql`delete from travel_bookings where user_id = ${userId}`);
 
-const withRider = sql`
+export const withRider = sql`
   select booking.*, json_build_object('id', users.id, 'name', name, 'phone', phone) as rider
   from travel_bookings booking join users on users.id = booking.user_id`;
 

@@ -14,7 +14,7 @@ import { staffOrderSchema } from "./schemas.mjs";
 
 const STUCK_AFTER = 2 * MINUTE;
 
-const orderView = (booking) => ({
+export const orderView = (booking) => ({
   ...booking,
   title: travelTitle(booking.summary),
   partnerName: booking.summary.partnerName,
