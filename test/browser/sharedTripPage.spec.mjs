@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from "@payana/common/durations.js";
 import { limits } from "@payana/common/limits.js";
 import { lastMessage, newRider } from "../support/riders.mjs";
 import { kmSouth, mgRoad, takeRide } from "../support/rides.mjs";
+import { newRiderWithContact, raiseSos } from "../support/safety.mjs";
 import { expect, test } from "./support/fixtures.mjs";
 import { expectFinished } from "./support/website.mjs";
 
@@ -52,12 +53,10 @@ test("a shared trip follows the car, turns stale without a signal, and ends with
 });
 
 test("an SOS link outlives the trip, and then follows the rider's phone", async ({ backend, page, shot }) => {
-  const rider = await newRider(backend);
-  const sister = { name: "Meera", phone: "+919845077125" };
-  await rider.post("/me/contacts", sister);
+  const rider = await newRiderWithContact(backend);
   const { driver, ride } = await takeRide(backend, rider, { until: "started" });
-  await rider.post("/support/tickets", { type: "emergency", bookingId: ride.id });
-  await page.goto(/http\S+/.exec((await lastMessage(backend, sister.phone)).text)[0]);
+  await raiseSos(rider, { bookingId: ride.id });
+  await page.goto(/http\S+/.exec((await lastMessage(backend, rider.contact.phone)).text)[0]);
 
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("Asha asked for help");
   await expect(page.getByRole("link", { name: "Call 112" })).toBeInViewport();
@@ -68,7 +67,7 @@ test("an SOS link outlives the trip, and then follows the rider's phone", async 
   await driver.act(ride, "complete");
   await rider.post("/support/position", kmSouth(2));
   await nextPoll(page);
-  await expect(page.getByText("The map shows where Asha's phone is.")).toBeVisible();
+  await expect(page.getByText("The map shows where Asha's phone is.")).toContainText("12.95751, 77.60680");
   await expect(page.getByTestId("map-person")).toBeInViewport();
   await expect(page.getByTestId("map-car")).toBeHidden();
   await shot("shared-sos-after");

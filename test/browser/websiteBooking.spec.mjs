@@ -2,13 +2,13 @@ import { MINUTE } from "@payana/common/durations.js";
 import { limits } from "@payana/common/limits.js";
 import { newRider } from "../support/riders.mjs";
 import { addPromo } from "../support/rides.mjs";
+import { radio } from "./support/booking.mjs";
 import { expect, test } from "./support/fixtures.mjs";
 import { choosePlace, enterCode, expectFinished, openSite } from "./support/website.mjs";
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
 const confirmButton = (page) => page.getByRole("button", { name: /^Confirm/ });
-const choice = (page, name) => page.getByRole("radio", { name });
 const callerOf = async (page, backend) => backend.as(await page.evaluate(() => localStorage["payana.rider"]));
 
 async function bookedRide(page, backend) {
@@ -37,7 +37,7 @@ test("a visitor books an airport run by keyboard alone, and it appears in the ap
   await typeIn(page.getByLabel("Destination"), "kempegowda airport\n");
   await typeIn(page.getByLabel("Day"), "Tom");
   await typeIn(page.getByLabel("Time"), "0430A");
-  await tabTo(choice(page, /^Mini/));
+  await tabTo(radio(page, /^Mini/));
   await keyboard.press("ArrowDown");
   await expect(confirmButton(page)).toBeEnabled();
   const offered = await confirmButton(page).textContent();
@@ -70,11 +70,12 @@ test("a rider books a rental with stops, a round trip for six and a hired driver
   shot
 }) => {
   await addPromo(backend, { code: "WELCOME", flat: 100_00 });
-  await openSite(page, backend, { rider: await newRider(backend) });
+  const rider = await newRider(backend);
+  await openSite(page, backend, { rider });
   const bookAnother = () => page.getByRole("link", { name: "Book", exact: true }).click();
 
-  await choice(page, "Rental").check();
-  await choice(page, "8 h / 80 km").check();
+  await radio(page, "Rental").check();
+  await radio(page, "8 h / 80 km").check();
   await choosePlace(page, "Pickup", "MG Road");
   for (const stop of ["Indiranagar", "Majestic", "Nexus Mall"]) await choosePlace(page, "Add a stop", stop);
   await page.getByRole("button", { name: "Remove Majestic" }).click();
@@ -99,7 +100,7 @@ test("a rider books a rental with stops, a round trip for six and a hired driver
   await choosePlace(page, "Pickup", "Koramangala");
   await choosePlace(page, "Destination", "Mysuru");
   await page.getByRole("button", { name: "Switch to Outstation" }).click();
-  await choice(page, "Round trip").check();
+  await radio(page, "Round trip").check();
   await page.getByRole("button", { name: "See fares" }).click();
   await expect(page.getByLabel("Return day")).toBeFocused();
   await expect(page.getByLabel("Return day")).toHaveAccessibleDescription("Choose when you will start back.");
@@ -108,7 +109,7 @@ test("a rider books a rental with stops, a round trip for six and a hired driver
   await expect(page.getByRole("alert")).toHaveText("Mini has 5 seats, too few for 6 riders.");
   await expect(confirmButton(page)).toBeDisabled();
   await shot("site-round-trip");
-  await choice(page, /^SUV/).check();
+  await radio(page, /^SUV/).check();
   await confirmButton(page).click();
   expect(await bookedRide(page, backend)).toMatchObject({
     tripWay: "roundTrip",
@@ -118,8 +119,8 @@ test("a rider books a rental with stops, a round trip for six and a hired driver
   });
 
   await bookAnother();
-  await choice(page, "Hired driver").check();
-  await choice(page, "Automatic").check();
+  await radio(page, "Hired driver").check();
+  await radio(page, "Automatic").check();
   await choosePlace(page, "Pickup", "Indiranagar");
   await choosePlace(page, "Destination", "Whitefield");
   await page.getByLabel("Expected hours").selectOption("4");
@@ -128,11 +129,18 @@ test("a rider books a rental with stops, a round trip for six and a hired driver
   await shot("site-hire");
 
   await backend.advance((limits.quoteMinutes + 1) * MINUTE);
-  const requoted = page.waitForResponse("**/api/estimate?*");
+  const refreshed = ["estimate?*", "me"].map((call) => page.waitForResponse(`**/api/${call}`));
   await confirmButton(page).click();
   await expect(page.getByRole("alert")).toContainText("Check the new fare and confirm again.");
-  await requoted;
+  await Promise.all(refreshed);
+
+  await rider.post("/auth/sign-out", { everywhere: true });
   await confirmButton(page).click();
+  await expect(page.getByRole("alert")).toHaveText("Please sign in again.");
+  await confirmButton(page).click();
+  await page.getByLabel("Mobile number").fill(rider.user.phone);
+  await page.keyboard.press("Enter");
+  await enterCode(page, backend, rider.user.phone);
   expect(await bookedRide(page, backend)).toMatchObject({
     kind: "driverHire",
     transmission: "automatic",

@@ -2,7 +2,7 @@ import { latLngBounds } from "leaflet";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useMapEvents } from "react-leaflet";
 
-const MARGIN = 36;
+const MARGIN = 44;
 const CLOSEST_ZOOM = 16;
 
 /** Frames the `fixed` points when they change, and keeps the `moving` one in view until the map is dragged. */

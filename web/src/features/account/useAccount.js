@@ -2,14 +2,21 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { create } from "zustand";
 import { queryClient } from "../../services/queryClient.js";
 import { accounts, rider } from "../../services/rider.js";
+import { clearDraft } from "../booking/useDraft.js";
 
 export const useMe = () =>
   useQuery({ queryKey: ["me"], queryFn: accounts.me, enabled: Boolean(rider.useToken()) });
 
 export const rememberUser = (user) => queryClient.setQueryData(["me"], user);
 
+/** For a rider who chose to leave. A session that merely ran out keeps the booking form. */
+export function forgetRider() {
+  rider.close();
+  clearDraft();
+}
+
 /** This browser forgets the session even when the server cannot be told. */
-export const useSignOut = () => useMutation({ mutationFn: () => accounts.signOut(), onSettled: rider.close });
+export const useSignOut = () => useMutation({ mutationFn: () => accounts.signOut(), onSettled: forgetRider });
 
 /** Gives the function that makes a signed-in rider's SMS and mail follow a language. */
 export function useMessageLanguage() {

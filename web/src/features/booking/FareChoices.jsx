@@ -4,6 +4,7 @@ import { formatDistance, formatDuration } from "@payana/common/units.js";
 import { useTranslation } from "react-i18next";
 import { bringIntoView } from "../../components/bringIntoView.js";
 import { VehicleIcon } from "../../components/ride/VehicleIcon.jsx";
+import { useServiceTime } from "../../hooks/useService.js";
 import styles from "./FareChoices.module.css";
 import { changeDraft, useDraft } from "./useDraft.js";
 
@@ -34,19 +35,20 @@ function FareChoice({ option: { vehicleClass, seats, total, discount }, chosen }
   );
 }
 
-export function FareChoices({ fares: { estimate, chosen, outdated } }) {
+export function FareChoices({ plan, fares: { estimate, chosen, outdated } }) {
   const { t } = useTranslation("site");
+  const clock = useServiceTime();
   return (
     <div ref={bringIntoView} className="stack tight">
-      <div className="row spread">
-        <h2 id="fare-choices">{t("booking.fares")}</h2>
+      <div className="row wrap tight spread">
+        <h2>{clock.dateTime(plan.scheduledAt)}</h2>
         {estimate.routeKm > 0 && (
           <span className="soft figure" role="status">
             {formatDistance(t, estimate.routeKm * 1000)} · {formatDuration(t, estimate.routeMin * 60)}
           </span>
         )}
       </div>
-      <div className={styles.choices} role="radiogroup" aria-labelledby="fare-choices" aria-busy={outdated}>
+      <div className={styles.choices} role="radiogroup" aria-label={t("booking.fares")} aria-busy={outdated}>
         {estimate.options.map((option) => (
           <FareChoice key={option.vehicleClass} option={option} chosen={option === chosen} />
         ))}

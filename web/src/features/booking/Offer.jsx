@@ -7,7 +7,7 @@ export function Offer({ plan, fares }) {
   if (!fares.estimate) return <Loading />;
   return (
     <>
-      <FareChoices fares={fares} />
+      <FareChoices plan={plan} fares={fares} />
       <PromoField fare={fares.outdated ? null : fares.chosen} />
       <ConfirmBar plan={plan} fares={fares} />
     </>

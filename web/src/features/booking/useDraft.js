@@ -1,7 +1,6 @@
 import { emptyPlan } from "@payana/common/ridePlan.js";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
-import { rider } from "../../services/rider.js";
 
 /** `leaving` and `returning` are `{day, time}` on the service's wall clock, as the fields hold them. */
 const emptyDraft = {
@@ -34,5 +33,3 @@ export function draftFromRide({ promoCode, ...ride }) {
     Object.fromEntries(Object.entries(emptyDraft).map(([field, empty]) => [field, ride[field] ?? empty]))
   );
 }
-
-rider.useToken.subscribe((token) => token || clearDraft());

@@ -8,7 +8,7 @@ import { showToast } from "../../components/ui/Toast.jsx";
 import { useServiceTime } from "../../hooks/useService.js";
 import { privacy, rider } from "../../services/rider.js";
 import { saveFile } from "../../services/saveFile.js";
-import { askForAccount } from "../account/useAccount.js";
+import { askForAccount, forgetRider } from "../account/useAccount.js";
 
 export function DataActions() {
   const { t } = useTranslation("privacy");
@@ -23,7 +23,7 @@ export function DataActions() {
 
   async function leave() {
     const { eraseAt } = await privacy.requestDeletion();
-    rider.close();
+    forgetRider();
     showToast(t("deleting.done", { day: clock.day(eraseAt) }));
   }
 

@@ -61,7 +61,14 @@ export function LiveTrip({ shared: { sos, riderName, trip, position }, receivedA
           {t("sos.text", { name })}
         </Notice>
       )}
-      {marker.person && <p className="soft">{t("sos.phone", { name })}</p>}
+      {sos && fix && (
+        <p className="soft">
+          {marker.person && t("sos.phone", { name })} {t("sos.coordinates")}{" "}
+          <strong className="figure">
+            {fix.lat.toFixed(5)}, {fix.lng.toFixed(5)}
+          </strong>
+        </p>
+      )}
       {trip && <TripDetails trip={trip} name={name} fresh={Boolean(fix) && !fix.stale} />}
       <small className="muted">{t(sos ? "sos.note" : "note")}</small>
       {sos && (
