@@ -9,6 +9,7 @@ const phone = z
   .regex(/^\+?\d{3,15}$/, "must be a phone number");
 const address = (protocol) => z.url({ protocol, error: "is not an address of the right kind" });
 const count = z.coerce.number().int().positive();
+const port = z.coerce.number().int().min(0).max(65_535);
 const list = z.string().transform((text) => text.split(",").map((item) => item.trim()));
 
 function fromJson(text, context) {
@@ -44,6 +45,7 @@ function isTimeZone(timeZone) {
 const settings = {
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must start with postgres://"),
   DATABASE_POOL: count.default(10),
+  DATABASE_TIMEOUT_MS: count.default(10_000),
   PUBLIC_URL: address(/^https?$/).transform((url) => url.replace(/\/+$/, "")),
   APP_SECRET: secret,
   DATA_KEY: z.string().regex(/^[\da-f]{64}$/i, "must be 64 hex digits"),
@@ -60,7 +62,10 @@ const settings = {
   TRAVEL_DEADLINE_MS: count.default(6000),
 
   HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: port.default(3000),
+  DRAIN_MS: z.coerce.number().int().min(0).default(5000),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: port.optional(),
   TRUSTED_PROXIES: list.default([]),
   CORS_ORIGINS: list.default([]),
   REQUESTS_PER_MINUTE: count.default(600),
@@ -71,13 +76,15 @@ const settings = {
   SERVICE_TIME_ZONE: z.string().refine(isTimeZone, "is not a time zone").default("Asia/Kolkata")
 };
 
+export const settingNames = Object.keys(settings);
+
 const camelCase = (name) => name.toLowerCase().replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
 /**
  * Reads settings (`MAP_DIR` becomes `mapDir`) and names every one that is missing or wrong.
  * A command that needs only some gives their names.
  */
-export function readConfig(env, names = Object.keys(settings)) {
+export function readConfig(env, names = settingNames) {
   const config = {};
   const problems = [];
   for (const name of names) {

@@ -19,7 +19,7 @@ export const tellStaff = (tx, topic, id) => publish(tx, { room: STAFF_ROOM, chan
 export const dropSockets = (tx, actorId) => publish(tx, { room: actorId });
 
 /** Sockets say only "this changed"; REST stays the source of truth. Returns the function that stops. */
-export async function startRealtime(httpServer, { config, authenticators }) {
+export async function startRealtime(httpServer, { config, authenticators, log }) {
   const io = new Server(httpServer, {
     path: "/api/socket",
     transports: ["websocket"],
@@ -42,7 +42,7 @@ export async function startRealtime(httpServer, { config, authenticators }) {
     )
   );
 
-  const stopListening = await listen(config.databaseUrl, CHANNEL, ({ room, change }) => {
+  const stopListening = await listen({ config, log }, CHANNEL, ({ room, change }) => {
     if (change) return io.to(room).emit("changed", change);
     for (const id of io.sockets.adapter.rooms.get(room) ?? []) io.sockets.sockets.get(id)?.conn.close();
   });

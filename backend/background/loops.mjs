@@ -1,14 +1,24 @@
-import { setTimeout as sleep } from "node:timers/promises";
+import { MINUTE } from "@payana/common/durations.js";
+import pTimeout from "p-timeout";
+import { pause } from "./pause.mjs";
 
-/** Work that every process repeats more often than a cron can. Returns the function that stops it. */
+const stall = { milliseconds: MINUTE, message: "The turn stalled" };
+
+/**
+ * Work that every process repeats more often than a cron can. A turn that fails or stalls is logged,
+ * and the next begins. Returns the function that stops it.
+ */
 export function startLoops(loops, log) {
   const stopping = new AbortController();
-  const { signal } = stopping;
 
   const running = Object.entries(loops).map(async ([name, { everyMs, work }]) => {
-    while (!signal.aborted) {
-      await work().catch((err) => log.warn({ err, loop: name }, "loop failed"));
-      await sleep(everyMs, null, { signal }).catch(() => {});
+    while (!stopping.signal.aborted) {
+      try {
+        await pTimeout(work(), stall);
+      } catch (err) {
+        log.warn({ err, loop: name }, "loop failed");
+      }
+      await pause(everyMs, stopping.signal);
     }
   });
 

@@ -1,29 +1,33 @@
 import pg from "pg";
+import { startLoops } from "../background/loops.mjs";
+import { connectionSettings } from "./pool.mjs";
 
-const RECONNECT_MS = 1000;
+const CHECK_EVERY_MS = 1000;
 
 /** Follows a NOTIFY channel through lost connections. Returns the function that stops. */
-export async function listen(databaseUrl, channel, onMessage) {
+export async function listen({ config, log }, channel, onMessage) {
   let client;
-  let retry;
 
-  async function connect() {
-    client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
-    const drop = client.end.bind(client, undefined);
-    client.on("notification", ({ payload }) => onMessage(JSON.parse(payload)));
-    client.on("error", () => drop());
-    client.once("end", () => (retry = setTimeout(connect, RECONNECT_MS)));
+  // Asking again changes nothing on a sound connection, and shows up one that has gone silent.
+  async function keepListening() {
     try {
-      await client.connect();
+      if (!client) {
+        client = new pg.Client(connectionSettings(config));
+        client.on("notification", ({ payload }) => onMessage(JSON.parse(payload))).on("error", () => {});
+        await client.connect();
+      }
       await client.query(`listen ${pg.escapeIdentifier(channel)}`);
-    } catch {
-      await drop();
+    } catch (error) {
+      client.end();
+      client = null;
+      throw error;
     }
   }
 
-  await connect();
+  await keepListening();
+  const stopChecking = startLoops({ listen: { everyMs: CHECK_EVERY_MS, work: keepListening } }, log);
   return async () => {
-    await client.end();
-    clearTimeout(retry);
+    await stopChecking();
+    await client?.end();
   };
 }

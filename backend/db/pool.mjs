@@ -1,4 +1,5 @@
 import pg from "pg";
+import { DatabaseUnavailable, rethrow } from "./unavailable.mjs";
 
 const { INT8, NUMERIC, DATE } = pg.types.builtins;
 const types = new pg.TypeOverrides();
@@ -16,10 +17,12 @@ function statementFor(text) {
   return statements.get(text);
 }
 
-function queriesOn(connection) {
+function queriesOn(connection, timeoutMs) {
   async function rows({ text, values }) {
     const statement = statementFor(text);
-    const result = await connection.query({ name: statement.name, text, values, types, rowMode: "array" });
+    const result = await connection
+      .query({ name: statement.name, text, values, types, rowMode: "array", query_timeout: timeoutMs })
+      .catch(rethrow);
     const keys = (statement.keys ??= result.fields.map((field) => camelCase(field.name)));
     return result.rows.map((cells) => {
       const row = {};
@@ -30,37 +33,49 @@ function queriesOn(connection) {
   return { rows, row: async (query) => (await rows(query))[0] ?? null };
 }
 
-export function createPool({ databaseUrl, size, log }) {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    max: size,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true
-  });
+/** A network can fail without a word, so each side gives up on the other after `databaseTimeoutMs`. */
+export const connectionSettings = ({ databaseUrl, databaseTimeoutMs }) => ({
+  connectionString: databaseUrl,
+  connectionTimeoutMillis: databaseTimeoutMs ?? 10_000,
+  query_timeout: databaseTimeoutMs,
+  lock_timeout: databaseTimeoutMs,
+  // Otherwise a ride would stay locked by a process that has vanished.
+  idle_in_transaction_session_timeout: databaseTimeoutMs,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000
+});
+
+export function createPool({ size, log, ...config }) {
+  const pool = new pg.Pool({ ...connectionSettings(config), max: size });
   // Without listeners a dropped connection would end the process. The pool opens another.
   const noteLoss = (error) => log?.warn({ code: error.code }, "database connection lost");
   return pool.on("error", noteLoss).on("connect", (client) => client.on("error", noteLoss));
 }
 
-/** `rows` and `row` take a `sql` template and give camelCase rows. A transaction has the same two. */
-export function openDatabase({ databaseUrl, databasePool }, log) {
-  const pool = createPool({ databaseUrl, size: databasePool, log });
+/**
+ * `rows` and `row` take a `sql` template and give camelCase rows. A transaction has the same two, and
+ * takes a `timeoutMs` for statements that are slow by nature.
+ */
+export function openDatabase({ databaseUrl, databasePool, databaseTimeoutMs }, log) {
+  const pool = createPool({ databaseUrl, databaseTimeoutMs, size: databasePool, log });
 
-  async function transaction(work) {
-    const client = await pool.connect();
+  async function transaction(work, { timeoutMs } = {}) {
+    const client = await pool.connect().catch(rethrow);
     let broken;
     try {
-      await client.query("begin");
-      const result = await work(queriesOn(client));
-      await client.query("commit");
+      await client.query("begin").catch(rethrow);
+      const result = await work(queriesOn(client, timeoutMs));
+      await client.query("commit").catch(rethrow);
       return result;
     } catch (error) {
-      await client.query("rollback").catch((failure) => (broken = failure));
+      // Closing a connection rolls back too, without a second wait for an answer.
+      if (error instanceof DatabaseUnavailable) broken = error;
+      else await client.query("rollback").catch((failure) => (broken = failure));
       throw error;
     } finally {
       client.release(broken);
     }
   }
 
-  return { ...queriesOn(pool), transaction, close: () => pool.end() };
+  return { ...queriesOn(pool), transaction, waiting: () => pool.waitingCount, close: () => pool.end() };
 }

@@ -1,7 +1,9 @@
 import { readFileSync } from "node:fs";
+import { GatewayFailure } from "./failure.mjs";
 
 const TIMEOUT_MS = 10_000;
 const ACCEPTED = 202;
+const REFUSALS = [400, 403];
 const GSM_ALPHABET = /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
 
 export function createKannelGateway({ smsUrl, smsDltFile }) {
@@ -20,9 +22,15 @@ export function createKannelGateway({ smsUrl, smsDltFile }) {
       const url = new URL(smsUrl);
       for (const [name, value] of Object.entries(query)) url.searchParams.set(name, value);
 
-      const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS), redirect: "error" });
+      const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS), redirect: "error" }).catch(
+        (error) => {
+          throw new GatewayFailure(`No answer from the SMS gateway: ${error.cause?.code ?? error.name}`);
+        }
+      );
       await response.body?.cancel();
-      if (response.status !== ACCEPTED) throw new Error(`The SMS gateway answered ${response.status}`);
+      const { status } = response;
+      if (status === ACCEPTED) return;
+      throw new GatewayFailure(`The SMS gateway answered ${status}`, { refused: REFUSALS.includes(status) });
     }
   };
 }

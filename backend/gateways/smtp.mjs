@@ -1,4 +1,5 @@
 import nodemailer from "nodemailer";
+import { GatewayFailure } from "./failure.mjs";
 
 const TIMEOUT_MS = 10_000;
 
@@ -13,10 +14,12 @@ export function createSmtpGateway({ smtpUrl, mailFrom, publicUrl }) {
 
   return {
     async send({ to, subject, text, html, attachments }) {
-      await transport.sendMail({ from, to, subject, text, html, attachments }).catch((error) => {
-        // A server's own words often quote the address, which must stay out of logs.
-        throw new Error(`The mail server failed: ${error.responseCode ?? error.code}`);
-      });
+      await transport
+        .sendMail({ from, to, subject, text, html, attachments })
+        .catch(({ code, responseCode }) => {
+          const refused = responseCode >= 500;
+          throw new GatewayFailure(`The mail server failed: ${responseCode ?? code}`, { refused });
+        });
     }
   };
 }

@@ -1,3 +1,4 @@
+import { DatabaseUnavailable } from "../db/unavailable.mjs";
 import { Refusal } from "../refusal.mjs";
 import { text } from "../text.mjs";
 
@@ -23,6 +24,7 @@ export function describeRefusal({ code, textKey, field, details }, t) {
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseUnavailable) return new Refusal(503, "http:unavailable", { retryAfter: 2 });
   if (error.statusCode === 413) return new Refusal(413, "http:tooLarge");
   if (error.statusCode < 500) return new Refusal(error.statusCode, "http:malformed");
   return new Refusal(500, "http:internal");
@@ -30,10 +32,11 @@ function asRefusal(error) {
 
 export function answerError(error, request, reply) {
   const t = text.getFixedT(request.language);
+  reply.header("x-request-id", request.id);
   if (error.validation) return reply.code(400).send({ error: describeInvalidInput(error.validation, t) });
 
   const refusal = asRefusal(error);
-  if (refusal.status === 500) request.log.error({ err: error }, "request failed");
+  if (refusal.status >= 500 && refusal !== error) request.log.error({ err: error }, "request failed");
   if (refusal.details.retryAfter) reply.header("retry-after", refusal.details.retryAfter);
   return reply.code(refusal.status).send({ error: describeRefusal(refusal, t) });
 }

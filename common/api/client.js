@@ -9,9 +9,12 @@ export class ApiError extends Error {
     Object.assign(this, { code, fields, details, status });
   }
 
-  /** Without an answer the call may or may not have happened, so a retry reuses its idempotency key. */
+  /**
+   * Without an answer, from the server or from its database, the call may or may not have happened.
+   * So a retry reuses its idempotency key.
+   */
   get unanswered() {
-    return this.status === undefined;
+    return this.status === undefined || this.code === "unavailable";
   }
 }
 

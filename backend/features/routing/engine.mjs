@@ -1,5 +1,7 @@
 import { fork } from "node:child_process";
 
+const STALLED_AFTER_MS = 30_000;
+
 /**
  * Runs `findRoad` for one graph in a child process. Valhalla's binding never frees a graph and works
  * on libuv's threads, so in the backend's own process each new map would leak and files would wait.
@@ -30,14 +32,19 @@ export function startEngine(graphDir) {
 
   child.on("message", settle).on("error", abandon).on("disconnect", abandon).on("exit", abandon).unref();
 
+  function findRoad(points) {
+    // An engine that hangs would hold up every live trip. The router starts another.
+    const watchdog = setTimeout(() => child.kill("SIGKILL"), STALLED_AFTER_MS);
+    return new Promise((resolve) => {
+      waiting.set(++lastId, resolve);
+      child.channel?.ref();
+      child.send({ id: lastId, points });
+    }).finally(() => clearTimeout(watchdog));
+  }
+
   return {
     serves: (dir) => isOpen && dir === graphDir,
-    findRoad: (points) =>
-      new Promise((resolve) => {
-        waiting.set(++lastId, resolve);
-        child.channel?.ref();
-        child.send({ id: lastId, points });
-      }),
+    findRoad,
     /** Ends the process once it has answered what it was asked. */
     close() {
       isOpen = false;

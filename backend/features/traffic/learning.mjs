@@ -1,4 +1,4 @@
-import { after, before, DAY } from "@payana/common/durations.js";
+import { after, before, DAY, MINUTE } from "@payana/common/durations.js";
 import { Refusal } from "../../refusal.mjs";
 import { findUntimedTrips, insertPace, readSlowdowns, sumUpPaces } from "./queries.mjs";
 import { hourOfWeek, slowdownAt } from "./slowdowns.mjs";
@@ -32,5 +32,5 @@ export async function learnTraffic({ clock, db, router, zone }) {
     const slowdown = slowdownShown(final, route, slowdownAt(slowdowns, midway));
     await insertPace(db, { rideId, hour: Math.floor(midway), slowdown, endedAt });
   }
-  await db.transaction((tx) => sumUpPaces(tx, before(clock.now(), REMEMBERED_FOR)));
+  await db.transaction((tx) => sumUpPaces(tx, before(clock.now(), REMEMBERED_FOR)), { timeoutMs: MINUTE });
 }

@@ -149,7 +149,9 @@ async function bookAhead() {
 beforeAll(async () => {
   await join();
   // From here on every message fails, and so stays in the queue.
-  backend.services.jobs.define("sendMessage", { work: () => Promise.reject(new Error("No gateway")) });
+  for (const job of ["sendSms", "sendMail"]) {
+    backend.services.jobs.define(job, { work: () => Promise.reject(new Error("No gateway")) });
+  }
   for (const chapter of [fillProfile, withdrawRoyalty, takeTroubledRide, bookAhead]) await chapter();
   await findMarks();
 });
