@@ -30,6 +30,7 @@ export async function createApp(parts) {
     genReqId: () => randomUUID(),
     bodyLimit: limits.bodyBytes,
     requestTimeout: 30_000,
+    return503OnClosing: false,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: answerError
   });
@@ -41,11 +42,12 @@ export async function createApp(parts) {
   http.setErrorHandler(answerError);
   endConnectionsOnClose(http);
   http.addHook("onResponse", logRequest);
+  for (const feature of features) feature.watch?.(http);
   await http.register(helmet, securityHeaders(config));
   await http.register(serveApi, { prefix: "/api", config, features, authenticators });
   for (const feature of features) await feature.pages?.(http);
 
-  const stopRealtime = await startRealtime(http.server, { config, authenticators });
+  const stopRealtime = await startRealtime(http.server, { config, authenticators, log });
   let stopLoops;
 
   return {
@@ -53,9 +55,14 @@ export async function createApp(parts) {
     services,
     features,
     listen: () => http.listen({ host: config.host, port: config.port }),
-    async startBackground() {
-      await jobs.start();
+    startBackground() {
+      jobs.start();
       stopLoops = startLoops(loops, log);
+    },
+    /** Serves on, but sends the proxy and its kept-alive connections to other processes. */
+    drain() {
+      for (const feature of features) feature.drain?.();
+      http.server.prependListener("request", (_, response) => response.setHeader("connection", "close"));
     },
     async close() {
       await Promise.all([stopRealtime(), http.close()]);

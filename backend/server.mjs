@@ -5,12 +5,13 @@ import { readConfig } from "./config.mjs";
 import { migrate } from "./db/migrate.mjs";
 import { openRouter } from "./features/routing/router.mjs";
 import { createGateways } from "./gateways/index.mjs";
+import { stopOnSignals } from "./shutdown.mjs";
 
 await runCommand(async () => {
   const config = readConfig(process.env);
   await migrate(config.databaseUrl);
   const app = await createApp({ config, clock: systemClock, gateways: createGateways(config), openRouter });
-  await app.startBackground();
   await app.listen();
-  for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => app.close());
+  app.startBackground();
+  stopOnSignals(app);
 });

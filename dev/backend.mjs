@@ -71,7 +71,7 @@ export async function startDevBackend({ addresses: { host, ports, urlOf }, keep,
     await clock.advance(services.db, Math.max(0, Date.now() - clock.now()));
   }
 
-  await app.startBackground();
+  app.startBackground();
   keep({ close: startLoops({ fleet: { work: fleet.work, everyMs: SECOND } }, services.log) });
   keep(await startTools({ services, inbox, fleet, host, port: ports.tools }));
 }

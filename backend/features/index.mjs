@@ -9,11 +9,12 @@ const folders = readdirSync(import.meta.dirname, { withFileTypes: true }).filter
  *
  * - `routes(api)`: its calls, under /api
  * - `pages(app)`: what it serves outside /api
+ * - `watch(app)`: its hooks on every request
  * - `authenticators`: `{access: (token) => actor}`
  * - `listeners`: `{event: (tx, event) => …}`
  * - `jobs`: `{name: {work, cron?}}`
  * - `loops`: `{name: {work, everyMs}}`
- * - `close()`
+ * - `drain()` and `close()`: the two steps of shutting down
  */
 export async function loadFeatures(services) {
   const features = [];

@@ -141,6 +141,7 @@ describe("a release", { concurrency: 2 }, () => {
       DATABASE_URL: database.url,
       PUBLIC_URL: url,
       PORT: port,
+      DRAIN_MS: "0",
       NODE_V8_COVERAGE: reports
     };
     const running = promisify(execFile)(process.execPath, ["backend/server.mjs"], {

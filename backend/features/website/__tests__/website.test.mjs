@@ -74,6 +74,6 @@ describe("before the website is built", () => {
     const response = await visit(backend, "/");
     expect(response.status).toBe(503);
     expect(await response.text()).toContain("npm run build");
-    expect(await backend.as().get("/health")).toEqual({ ready: true });
+    expect(await backend.as().get("/health")).toEqual({ ready: true, map: false });
   });
 });
