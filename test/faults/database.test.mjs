@@ -1,0 +1,74 @@
+import { expect, test } from "vitest";
+import { sql } from "../../backend/db/sql.mjs";
+import { lockRide } from "../../backend/features/rides/queries.mjs";
+import { newRider } from "../support/riders.mjs";
+import { bookRide } from "../support/rides.mjs";
+import { eventually, useCluster } from "./support/cluster.mjs";
+import { openSocket } from "./support/sockets.mjs";
+import { awaitMessage, shortTrip, underTraffic } from "./support/traffic.mjs";
+
+const cluster = useCluster([{ DATABASE_TIMEOUT_MS: "1500" }]);
+
+async function expectUnavailable(path, { token }) {
+  const headers = { authorization: `Bearer ${token}` };
+  const response = await fetch(`${cluster.servers[0].url}/api${path}`, { headers });
+  expect([response.status, response.headers.get("retry-after")]).toEqual([503, "2"]);
+  expect(await response.json()).toMatchObject({ error: { code: "unavailable" } });
+}
+
+/** Fails the database at the worst moment for a job: when its work is done, and not yet recorded. */
+const failAsOtpArrives = (fault) =>
+  new Promise((resolve) => {
+    cluster.inbox.arrivals.on("message", function strike({ text }) {
+      if (!text.includes("trip OTP")) return;
+      this.off("message", strike);
+      resolve(cluster.relays.database[fault]());
+    });
+  });
+
+test.each(["cut", "silence"])(
+  "after a %s, requests, jobs, timers and sockets all carry on",
+  async (fault) => {
+    const rider = await newRider(cluster);
+    const ride = await bookRide(rider, shortTrip);
+    const { changes } = await openSocket(cluster.servers[0], { token: rider.token });
+
+    await underTraffic(cluster, async () => {
+      await failAsOtpArrives(fault);
+      await Promise.all(["/health", "/me"].map((path) => expectUnavailable(path, rider)));
+      cluster.relays.database.restore();
+    });
+
+    changes.length = 0;
+    const now = new Date();
+    await cluster.db.row(
+      sql`update rides set search_until = ${now}, timer_at = ${now} where id = ${ride.id}`
+    );
+    await awaitMessage(cluster, rider.user.phone, /no driver is available/);
+    await eventually(() => expect(changes).toContainEqual({ topic: "bookings", id: ride.id }));
+  }
+);
+
+test("a ride is not left locked by a connection that went silent in mid-transaction", async () => {
+  const rider = await newRider(cluster);
+  const ride = await bookRide(rider, shortTrip);
+  let cancelling;
+
+  await cluster.db.transaction(async (tx) => {
+    await lockRide(tx, ride.id);
+    cancelling = rider.post(`/bookings/${ride.id}/cancel`);
+    await cluster.awaitLockWaiter();
+    cluster.relays.database.silence();
+    cluster.relays.database.restore();
+  });
+
+  expect(await cancelling).toMatchObject({ status: "cancelled" });
+});
+
+test("a process that starts without its database says so and ends", async () => {
+  const [server] = cluster.servers;
+  await server.stop();
+  cluster.relays.database.cut();
+  await expect(server.start()).rejects.toThrow("The server ended");
+  await eventually(() => expect(cluster.logLines.at(-1)).toMatch(/^PostgreSQL/));
+});
