@@ -2,9 +2,9 @@ import { after, HOUR, MINUTE } from "@payana/common/durations.js";
 import { newDriver } from "../support/drivers.mjs";
 import { newRider } from "../support/riders.mjs";
 import { bookRide, kmSouth, mgRoad, reread, serveRide, takeRide } from "../support/rides.mjs";
+import { button } from "./support/booking.mjs";
 import { expect, expectAccessible, test } from "./support/fixtures.mjs";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const heading = (page, name) => page.getByRole("heading", { name });
 const otpDigits = (page) => page.getByRole("group", { name: /^OTP/ });
 

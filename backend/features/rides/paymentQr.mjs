@@ -34,7 +34,7 @@ export function addPaymentQrRoute(api, { db, secrets }) {
       const ride = sameSecret(query.key, secrets.digest("qr", id)) && (await findRide(db, id));
       found(isFareDue(ride));
       const picture = await QRCode.toBuffer(ride.driver.paymentQrPayload, { scale: 8, margin: 3 });
-      return reply.type("image/png").send(picture);
+      return reply.type("image/png").header("cross-origin-resource-policy", "cross-origin").send(picture);
     }
   );
 }
