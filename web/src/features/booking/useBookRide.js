@@ -9,6 +9,9 @@ import { rides } from "../../services/rider.js";
 import { askForAccount, missingStep, useMe } from "../account/useAccount.js";
 import { changeDraft, clearDraft, useDraft } from "./useDraft.js";
 
+// A lapsed session, a rate limit or a server fault says nothing of whether an earlier try went through.
+const judgesOrder = ({ status }) => status < 500 && ![401, 429].includes(status);
+
 /** Books the fare that the rider saw, after taking them through sign-in if they need it. */
 export function useBookRide(plan, option) {
   const { t } = useTranslation("site");
@@ -29,7 +32,7 @@ export function useBookRide(plan, option) {
       showToast(t("booking.booked"));
     },
     onError(error) {
-      if (error.unanswered) return;
+      if (!judgesOrder(error)) return;
       changeDraft({ unanswered: null });
       // A refusal means that the fare or the account is no longer as shown.
       queryClient.invalidateQueries();
