@@ -17,9 +17,15 @@ export const pointText = z
   })
   .pipe(point);
 
+/** Restores an offset's "+", which a query string decodes to a space, and adds omitted seconds. */
+const normalizeIsoTime = (text) =>
+  text.replace(/ (?=\d\d:\d\d$)/, "+").replace(/T\d\d:\d\d(?=[Z+-])/, "$&:00");
+
 /** An ISO time with its zone. One without is ambiguous, so it is refused. */
-export const momentInput = z.iso
-  .datetime({ offset: true, error: "input:moment" })
+export const momentInput = z
+  .string("input:moment")
+  .overwrite(normalizeIsoTime)
+  .check(z.iso.datetime({ offset: true, error: "input:moment" }))
   .transform((text) => new Date(text))
   .pipe(z.date().min(new Date(0), "input:moment").max(new Date("3000-01-01"), "input:moment"));
 

@@ -122,3 +122,11 @@ test("a booked promo cannot lapse, and a fare of ₹0 is paid with no QR", async
   const { ride } = await serveRide(backend, rider, booked);
   expect(ride).toMatchObject({ finalFare: 0, discount: 80_00, qrUrl: null, paidAt: ride.endedAt });
 });
+
+test.each(["2027-01-20T23:00Z", "2027-01-21T04:30+05:30", "2027-01-21T04:30:00 05:30"])(
+  "scheduledAt accepts the ISO spelling %s",
+  async (scheduledAt) => {
+    const ride = await bookRide(await newRider(backend), { scheduledAt });
+    expect(ride.scheduledAt).toBe("2027-01-20T23:00:00.000Z");
+  }
+);
