@@ -15,7 +15,7 @@ const sides = {
   driver: { url: "/driver/bookings/:id/messages", own: driversOwn }
 };
 
-const message = messageFrom(Object.keys(sides));
+const message = messageFrom(Object.keys(sides)).extend({ bookingId: z.string() });
 const thread = z.object({ messages: z.array(message), open: z.boolean().describe("False: read-only") });
 
 export function addChatRoutes(api, services) {

@@ -1,7 +1,7 @@
 import { columnsAndValues, sql } from "../../db/sql.mjs";
 
 export const listContacts = (db, userId) =>
-  db.rows(sql`select id, name, phone from trusted_contacts where user_id = ${userId} order by name, phone`);
+  db.rows(sql`select * from trusted_contacts where user_id = ${userId} order by name, phone`);
 
 export const hasContacts = async (db, userId) => (await listContacts(db, userId)).length > 0;
 

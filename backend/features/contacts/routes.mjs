@@ -7,7 +7,7 @@ import { found } from "../../refusal.mjs";
 import { addContact } from "./contacts.mjs";
 import { deleteContact, findContact, listContacts } from "./queries.mjs";
 
-const contact = z.object({ id: z.string(), name: z.string(), phone: z.string() });
+const contact = z.object({ id: z.string(), userId: z.string(), name: z.string(), phone: z.string() });
 
 export function addContactRoutes(api, services) {
   const { db } = services;

@@ -9,7 +9,9 @@ export const pageQuery = z.object({ cursor: cursorInput });
 const page = (shape) => z.object({ ...shape, next: z.string().nullable() });
 
 const bankAccount = z.object({
+  userId: z.string(),
   holderName: z.string(),
+  accountNumber: z.string().describe("Masked except for lastDigits"),
   lastDigits: z.string(),
   bankCode: z.string(),
   verified: z.boolean(),
@@ -31,6 +33,7 @@ export const uncheckedAccountsPage = page({
 
 export const withdrawalSchema = z.object({
   id: z.string(),
+  userId: z.string().nullable().describe("Null once the account is erased"),
   reference: z.string(),
   amount: z.int(),
   status: z.enum(withdrawalStatuses),
@@ -59,7 +62,8 @@ export const batchesPage = page({ waiting: figures, batches: z.array(batchSchema
 export function maskedDetails({ secrets }, sealed) {
   if (!sealed) return { holderName: null, lastDigits: null, bankCode: null };
   const { accountNumber, ...details } = secrets.unseal(sealed);
-  return { ...details, lastDigits: accountNumber.slice(-SHOWN_DIGITS) };
+  const lastDigits = accountNumber.slice(-SHOWN_DIGITS);
+  return { ...details, lastDigits, accountNumber: lastDigits.padStart(accountNumber.length, "X") };
 }
 
 export const bankAccountView = (services, account) =>

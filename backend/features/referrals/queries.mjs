@@ -17,8 +17,8 @@ export const updateReferral = (db, id, changes) =>
   db.row(sql`update referrals set ${assignments(changes)} where id = ${id}`);
 
 const referralsOf = (walletId) => sql`
-  select referrals.id, users.name, status, royalty, referrals.created_at
-  from referrals left join users on users.id = referee_id
+  select referrals.id, wallets.user_id as referrer_id, referee_id, users.name, status, royalty, referrals.created_at
+  from referrals join wallets on wallets.id = wallet_id left join users on users.id = referee_id
   where wallet_id = ${walletId}`;
 
 export const pageReferrals = (db, walletId, cursor) =>

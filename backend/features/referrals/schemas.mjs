@@ -5,6 +5,8 @@ import { moment } from "../../http/schemas.mjs";
 
 const referral = z.object({
   id: z.string(),
+  referrerId: z.string(),
+  refereeId: z.string().nullable(),
   name: z.string().nullable().describe("The friend's first name. Null once their account is erased"),
   status: z.enum(referralStatuses),
   royalty: z.int(),

@@ -7,6 +7,7 @@ import { privacyListeners } from "./privacy.mjs";
 import { listRides } from "./queries.mjs";
 import { addRiderRoutes } from "./riderRoutes.mjs";
 import { fireDueTimers } from "./timers.mjs";
+import { addShareToken } from "./view.mjs";
 
 export const createFeature = (services) => ({
   routes(api) {
@@ -16,7 +17,8 @@ export const createFeature = (services) => ({
   },
   listeners: {
     ...privacyListeners(services),
-    "bookings.listing": listRides,
+    "bookings.listing": async (db, page) =>
+      (await listRides(db, page)).map((ride) => addShareToken(services, ride)),
     "driver.changed": (tx, event) => followDriver(services, tx, event),
     "ride.booked": (tx, { ride }) => ride.scheduledAt && sendNotice(services, tx, { ride, action: "book" }),
     "ride.changed": (tx, event) => sendNotice(services, tx, event)

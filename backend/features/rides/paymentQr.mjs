@@ -5,7 +5,7 @@ import { found } from "../../refusal.mjs";
 import { sameSecret } from "../../secrets.mjs";
 import { findRide } from "./queries.mjs";
 
-const isFareDue = (ride) => ride?.status === "completed" && !ride.paidAt && ride.driver;
+export const isFareDue = (ride) => ride?.status === "completed" && !ride.paidAt && ride.driver;
 
 const upiIdIn = (payload) =>
   /^upi:/i.test(payload) ? new URLSearchParams(payload.split("?")[1]).get("pa") : null;

@@ -6,6 +6,8 @@ import { liveColumns, liveJoins } from "../tracking/queries.mjs";
 export const isOpen = sql`status in ('searching', 'assigned', 'arriving', 'started')`;
 export const hasDriver = sql`status in ('assigned', 'arriving', 'started')`;
 
+const sealedShareToken = sql`(select sealed_token from share_links where ride_id = rides.id) as sealed_share_token`;
+
 export const insertRide = (tx, ride) => tx.row(sql`insert into rides ${columnsAndValues(ride)} returning *`);
 
 export const updateRide = (tx, id, changes) =>
@@ -18,7 +20,8 @@ export const lockRide = (tx, id) => tx.row(sql`select * from rides where id = ${
 /** A ride with its live figures and its polyline: the way ahead, or afterwards the way driven. */
 export const findRideInFull = (db, id) =>
   db.row(sql`
-    select rides.*, ${liveColumns}, coalesce(path.polyline, route ->> 'polyline') as polyline
+    select rides.*, ${liveColumns}, ${sealedShareToken},
+      coalesce(path.polyline, route ->> 'polyline') as polyline
     from rides ${liveJoins} left join ride_paths path on path.ride_id = rides.id
     where rides.id = ${id}`);
 
@@ -51,7 +54,7 @@ const tabs = { upcoming: sql`and ${isOpen}`, past: sql`and not ${isOpen}` };
 
 export const listRides = (db, { userId, tab, ...page }) =>
   db.rows(sql`
-    select * from rides where user_id = ${userId} ${tabs[tab] ?? empty} ${pageClause("start_at", "id", page)}`);
+    select rides.*, ${sealedShareToken} from rides where user_id = ${userId} ${tabs[tab] ?? empty} ${pageClause("start_at", "id", page)}`);
 
 export const listRidesWithPaths = (db, userId) =>
   db.rows(sql`

@@ -15,6 +15,7 @@ import { fare, paise, rates, rentalPackage, vehicleClass } from "../fares/schema
 import { live } from "../tracking/schemas.mjs";
 
 const paymentMethod = z.enum(paymentMethods);
+const rating = z.object({ stars: z.int(), comment: z.string().nullable() });
 
 export const orderBody = z.object({
   quote: z.string("input:required"),
@@ -28,7 +29,7 @@ export const orderBody = z.object({
 export const paymentBody = z.object({ method: paymentMethod });
 export const otpBody = z.object({ otp: digitsInput(new RegExp(`^\\d{${limits.otpDigits}}$`), "input:otp") });
 
-/** What a list shows of a ride, and all that its driver is told besides the fare's lines. */
+/** The fields of a ride that its rider, its driver and staff may all read. */
 export const rideSummary = z.object({
   id: z.string(),
   reference: z.string(),
@@ -68,25 +69,37 @@ export const driversRide = pricedRide.extend({ riderName: z.string().nullable().
 
 export const exportedRide = pricedRide.extend({
   promoCode: z.string().nullable(),
-  rating: z.object({ stars: z.int(), comment: z.string().nullable() }).nullable(),
+  rating: rating.nullable(),
   polyline: z.string().nullable().describe("The way to the next place; once completed, the way driven")
 });
 
-export const booking = exportedRide.extend({
+const listedBooking = rideSummary.extend({
   userId: z.string(),
-  rates,
+  promoCode: z.string().nullable(),
   driverId: z.string().nullable(),
+  otp: z.string().nullable(),
+  shareToken: z.string().nullable().describe("Null unless the ride is open and shared")
+});
+
+export const booking = exportedRide.extend({
+  ...listedBooking.shape,
+  rates,
+  rating: rating.extend({ bookingId: z.string() }).nullable(),
   driver: z
     .object({
+      id: z.string(),
       name: z.string(),
       photoUrl: z.string(),
       rating: z.number().nullable(),
       faceVerifiedAt: moment.nullable(),
+      vehicleId: z.string().nullable(),
+      paymentQrPayload: z.string().nullable().describe("Only while a fare is due"),
       phone: z.string().nullable().describe("Only until the ride ends")
     })
     .nullable(),
-  vehicle: z.object({ plate: z.string(), model: z.string(), vehicleClass, seats: z.int() }).nullable(),
-  otp: z.string().nullable(),
+  vehicle: z
+    .object({ id: z.string(), plate: z.string(), model: z.string(), vehicleClass, seats: z.int() })
+    .nullable(),
   qrUrl: z.string().nullable().describe("A picture of the driver's QR code, while a fare is due"),
   upiId: z.string().nullable(),
   searchUntil: moment,
@@ -99,7 +112,7 @@ export const booking = exportedRide.extend({
 export const bookingPage = z.object({
   bookings: z.array(
     z.discriminatedUnion("kind", [
-      rideSummary,
+      listedBooking,
       z.looseObject({ id: z.string(), kind: z.literal("travel"), startAt: moment })
     ])
   ),

@@ -34,6 +34,7 @@ export const ticketBody = z.discriminatedUnion("type", [
 
 export const ticketSummary = z.object({
   id: z.string(),
+  userId: z.string(),
   reference: z.string(),
   type: z.enum(ticketTypes),
   status,

@@ -35,7 +35,7 @@ export const liveJoins = sql`
 
 export const findLiveRide = (db, id, userId) =>
   db.row(sql`
-    select status, version, flags, rates, started_at, ${liveColumns}
+    select rides.id, status, version, flags, rates, started_at, ${liveColumns}
     from rides ${liveJoins} where rides.id = ${id} and user_id = ${userId}`);
 
 export const deleteProgress = (tx, rideId) =>

@@ -18,7 +18,12 @@ export const live = z.object({
   version: z.int().describe("Rises with each change to the booking"),
   routeVersion: z.int().describe("Changes with the booking's polyline"),
   location: point
-    .extend({ heading: z.int(), at: moment, ageSeconds: z.int().describe("Since the GPS fix") })
+    .extend({
+      bookingId: z.string(),
+      heading: z.int(),
+      at: moment,
+      ageSeconds: z.int().describe("Since the GPS fix")
+    })
     .nullable(),
   etaSeconds: z.int().nullable().describe("To the pickup, then to the next place"),
   placesReached: z.int(),

@@ -50,6 +50,7 @@ test("a ride is driven, paid by QR and rated", async () => {
     paidAt: null
   });
   expect((await rider.post(`${path}/rating`, { stars: 5, comment: " " })).rating).toEqual({
+    bookingId: ride.id,
     stars: 5,
     comment: null
   });
