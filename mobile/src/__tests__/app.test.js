@@ -1,16 +1,25 @@
 import { withKey } from "@payana/common/api/client.js";
 import NativePicker from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { dehydrate, onlineManager } from "@tanstack/react-query";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { BlurView } from "expo-blur";
 import { Contact, requestPermissionsAsync } from "expo-contacts";
 import { useState } from "react";
-import { KeyboardAvoidingView, Linking, NativeModules, Platform, Share } from "react-native";
+import {
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Linking,
+  NativeModules,
+  Platform,
+  Share
+} from "react-native";
 import NativeMap, { Marker } from "react-native-maps";
-import { Button, DateTimeField, MapPill, MapScreen, Screen, Sheet } from "@/components";
+import { Button, DateTimeField, MapPill, MapScreen, Sheet } from "@/components";
 import { deviceParts } from "@/device/device-parts";
 import { useAction } from "@/hooks/use-action";
 import { dial } from "@/services/dial";
 import { http } from "@/services/http";
+import { persistOptions, queryClient, serializeCache } from "@/services/query-client";
 import { asha, press, refusal, renderApp, renderPart, settle, type } from "./support/render-app";
 
 const ride = {
@@ -45,11 +54,16 @@ test("a new rider signs in, gives a name and reaches the tabs", async () => {
   await press("Continue");
 
   expect(await screen.findByRole("tab", { name: "Home" })).toBeSelected();
-  expect(calls.find(({ name }) => name === "POST /auth/verify").body).toEqual({ phone: asha.phone, code: "012345" });
+  expect(calls.find(({ name }) => name === "POST /auth/verify").body).toEqual({
+    phone: asha.phone,
+    code: "012345"
+  });
 });
 
 test("a 401 returns to Sign-in", async () => {
-  await renderApp("/bookings", { answers: { "GET /bookings": () => Promise.reject(refusal(401, "signedOut")) } });
+  await renderApp("/bookings", {
+    answers: { "GET /bookings": () => Promise.reject(refusal(401, "signedOut")) }
+  });
   expect(await screen.findByLabelText("Mobile number")).toBeOnTheScreen();
 });
 
@@ -64,6 +78,29 @@ test("My bookings shows times in the service's zone and draws only the first of 
 
   expect(await screen.findByText("Sun 17 Jan")).toBeOnTheScreen();
   expect(screen.getAllByText("04:30 · Prime · City · ₹690").length).toBeLessThanOrEqual(20);
+});
+
+test("Home polls the current ride when no socket event arrives", async () => {
+  let booking = { ...ride, scheduledAt: null };
+  await renderApp("/bookings", { answers: { "GET /bookings/current": () => ({ booking }) } });
+  await press("Home", "tab");
+  booking = { ...booking, status: "arriving", driver: { name: "Ravi Kumar" } };
+  await settle(5100);
+
+  expect(screen.getByText(/Ravi/)).toBeOnTheScreen();
+});
+
+test("trusted contacts stay in the persisted cache after 50 newer queries", async () => {
+  await renderApp("/profile", { answers: { "GET /me/contacts": { contacts: [] } } });
+  for (let index = 0; index < 50; index += 1) {
+    queryClient.prefetchQuery({ queryKey: ["ride", index], queryFn: () => ride, meta: { keep: true } });
+  }
+  await settle(1000);
+
+  const clientState = dehydrate(queryClient, persistOptions.dehydrateOptions);
+  const { queries } = JSON.parse(serializeCache({ clientState })).clientState;
+  expect(queries).toHaveLength(40);
+  expect(queries.map(({ queryKey }) => queryKey)).toContainEqual(["contacts"]);
 });
 
 test("a Notifier is registered, and its messages are shown", async () => {
@@ -125,7 +162,10 @@ describe("the native parts", () => {
     function Trip() {
       const [car, setCar] = useState({ ...pickup, heading: 350 });
       return (
-        <MapScreen map={{ fit: [pickup, destination], pickup, destination, car }} left={<MapPill label="6 km" />}>
+        <MapScreen
+          map={{ fit: [pickup, destination], pickup, destination, car }}
+          left={<MapPill label="6 km" />}
+        >
           <Button label="Drive" onPress={() => setCar({ ...destination, heading: 10 })} />
         </MapScreen>
       );
@@ -148,13 +188,24 @@ describe("the native parts", () => {
     expect(car().coordinate.latitude).toBeCloseTo(destination.lat);
   });
 
-  test("screens and sheets make room for the keyboard", async () => {
-    await renderPart(
-      <Screen>
-        <Sheet title="Promo code" />
-      </Screen>
+  test("the root view, which contains the banners, is padded by the keyboard height", async () => {
+    await renderApp("/bookings");
+    act(() => onlineManager.setOnline(false));
+    const root = screen.getByTestId("app-root");
+    fireEvent(root, "layout", { persist() {}, nativeEvent: { layout: { y: 0, height: 844 } } });
+    const eventName = onAndroid ? "keyboardDidShow" : "keyboardWillShow";
+    await act(async () =>
+      DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 544, height: 300 } })
     );
-    expect(screen.UNSAFE_getAllByType(KeyboardAvoidingView).map(({ props }) => props.behavior)).toEqual(["padding", "padding"]);
+
+    expect(root).toHaveStyle({ paddingBottom: 300 });
+    expect(within(root).getByText(/^You're offline/)).toBeOnTheScreen();
+    await act(async () => DeviceEventEmitter.emit("keyboardDidHide", {}));
+  });
+
+  test("a sheet, which is a separate native window, has its own keyboard avoidance", async () => {
+    await renderPart(<Sheet title="Promo code" />);
+    expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.behavior).toBe("padding");
   });
 
   test("a shared link travels in the message, and a call does not ask first", async () => {
@@ -172,7 +223,9 @@ describe("the native parts", () => {
     await renderApp("/profile");
     expect(requestPermissionsAsync).not.toHaveBeenCalled();
 
-    requestPermissionsAsync.mockResolvedValueOnce({ granted: false }).mockResolvedValueOnce({ granted: true });
+    requestPermissionsAsync
+      .mockResolvedValueOnce({ granted: false })
+      .mockResolvedValueOnce({ granted: true });
     Contact.presentPicker.mockResolvedValue({
       getFullName: async () => "Amma",
       getPhones: async () => [{ number: "011 2345 6789" }, { number: "98450 12345" }]

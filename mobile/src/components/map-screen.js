@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { colors, radii, sizes, space } from "@/design/tokens";
 import { useClearance } from "@/hooks/use-clearance";
 import { Card } from "./card";
@@ -16,7 +16,7 @@ export function MapScreen({ map, back, left, right, banner, overlay, footer, con
   const measure = ({ nativeEvent: { layout } }) => layout.height && setSheetHeight(Math.round(layout.height));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <View style={styles.screen}>
       <MapView {...map} padding={padding} style={StyleSheet.absoluteFill} />
       {overlay && <View style={[styles.overlay, padding]}>{overlay}</View>}
       <View style={[styles.window, { paddingTop: clearance.top }]}>
@@ -38,7 +38,7 @@ export function MapScreen({ map, back, left, right, banner, overlay, footer, con
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Card>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { gradients, space } from "@/design/tokens";
 import { useClearance } from "@/hooks/use-clearance";
 import { Header } from "./header";
@@ -10,18 +10,16 @@ export function Screen({ title, subtitle, back, right, footer, scroll = true, co
   const content = [styles.content, { paddingBottom: footer ? space.sm : clearance.bottom }, contentStyle];
 
   return (
-    <LinearGradient colors={gradients.page} style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: clearance.top }]}>
-        {Boolean(title || back) && <Header title={title} subtitle={subtitle} back={back} right={right} />}
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.fill, content]}>{children}</View>
-        )}
-        {footer && <View style={[styles.footer, { paddingBottom: clearance.bottom }]}>{footer}</View>}
-      </KeyboardAvoidingView>
+    <LinearGradient colors={gradients.page} style={[styles.fill, { paddingTop: clearance.top }]}>
+      {Boolean(title || back) && <Header title={title} subtitle={subtitle} back={back} right={right} />}
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, content]}>{children}</View>
+      )}
+      {footer && <View style={[styles.footer, { paddingBottom: clearance.bottom }]}>{footer}</View>}
     </LinearGradient>
   );
 }

@@ -43,6 +43,9 @@ export const useRide = (id) =>
 /** A ride as the device last saw it, if it has. */
 export const keptRide = (id) => queryClient.getQueryData(rideKey(id));
 
+/** Caches a ride from another response, so that its screen opens without waiting and also offline. */
+export const seedRideCache = (ride) => queryClient.setQueryData(rideKey(ride.id), (cached) => cached ?? ride);
+
 /** Polls while the ride can change. It never redraws its caller: only those that `useLive` are redrawn. */
 export const usePolling = (ride) =>
   void useQuery({

@@ -7,7 +7,7 @@ import { onSessionEnd } from "@/state/session";
 import { service } from "./http";
 import { showError } from "./toasts";
 
-const MOST_KEPT = 40;
+const MAX_PERSISTED_QUERIES = 40;
 
 /** Queries wait while the app is offline, so a rider's Retry first looks for the backend. */
 export const retryQuery = (refetch) => service.facts().then(() => refetch(), showError);
@@ -29,10 +29,18 @@ export const queryClient = new QueryClient({
 export const firstPageOnly = (data) =>
   data?.pageParams ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
-/** Android cannot read back more than 2 MB, so only the newest answers are kept, and one page of each. */
-function serialize({ clientState, ...stamps }) {
-  const queries = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  return JSON.stringify({ ...stamps, clientState: { ...clientState, queries: queries.slice(0, MOST_KEPT) } });
+const isMounted = ({ queryHash }) => queryClient.getQueryCache().get(queryHash)?.getObserversCount() > 0;
+
+/**
+ * Android cannot read a stored value over 2 MB, so the query count is capped. Mounted queries, such as the
+ * trusted contacts that an offline SOS needs, have priority over more recently updated ones.
+ */
+export function serializeCache({ clientState, ...metadata }) {
+  const newestFirst = [...clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  const mounted = newestFirst.filter(isMounted);
+  const unmounted = newestFirst.filter((query) => !isMounted(query));
+  const queries = [...mounted, ...unmounted].slice(0, MAX_PERSISTED_QUERIES);
+  return JSON.stringify({ ...metadata, clientState: { ...clientState, queries } });
 }
 
 export const persistOptions = {
@@ -40,7 +48,7 @@ export const persistOptions = {
     storage: AsyncStorage,
     key: "payana.cache",
     throttleTime: 250,
-    serialize
+    serialize: serializeCache
   }),
   maxAge: Infinity,
   buster: Constants.expoConfig?.version,

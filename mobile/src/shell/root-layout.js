@@ -4,6 +4,7 @@ import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { ToastHost } from "@/components/toast-host";
 import { colors } from "@/design/tokens";
 import { useFreshService } from "@/hooks/use-service";
@@ -52,12 +53,19 @@ export function RootLayout() {
       <ThemeProvider value={theme}>
         <StatusBar style="light" />
         <WhenRestored>
-          <OfflineFrame>
-            <Gate />
-            <ToastHost />
-          </OfflineFrame>
+          {/* At the root because it assumes a y offset of 0: below a banner its padding would be too small. */}
+          <KeyboardAvoidingView testID="app-root" behavior="padding" style={styles.root}>
+            <OfflineFrame>
+              <Gate />
+              <ToastHost />
+            </OfflineFrame>
+          </KeyboardAvoidingView>
         </WhenRestored>
       </ThemeProvider>
     </PersistQueryClientProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.page }
+});

@@ -3,8 +3,8 @@ import { hashKey } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useAction } from "@/hooks/use-action";
+import { seedRideCache } from "@/hooks/use-ride";
 import { http } from "@/services/http";
-import { queryClient } from "@/services/query-client";
 import { hideToast, showError } from "@/services/toasts";
 import { noteBooked } from "./draft";
 import { renewEstimate } from "./use-estimate";
@@ -45,7 +45,7 @@ export function useConfirm() {
     onSuccess(ride) {
       hideToast();
       noteBooked(ride);
-      queryClient.setQueryData(["bookings", "ride", ride.id], ride);
+      seedRideCache(ride);
       leaveForRide(ride.id);
     },
     onError(error, order) {

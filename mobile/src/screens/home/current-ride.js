@@ -1,10 +1,12 @@
 import { ridesApi } from "@payana/common/api/rides.js";
+import { SECOND } from "@payana/common/durations.js";
+import { limits } from "@payana/common/limits.js";
 import { isUnderWay } from "@payana/common/rides.js";
 import { useQuery } from "@tanstack/react-query";
-import { router, usePathname } from "expo-router";
+import { router, useIsFocused, usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
+import { seedRideCache } from "@/hooks/use-ride";
 import { http } from "@/services/http";
-import { queryClient } from "@/services/query-client";
 
 const rides = ridesApi(http);
 const currentRideQuery = {
@@ -13,12 +15,18 @@ const currentRideQuery = {
   meta: { keep: true }
 };
 
-/** The ride under way, or one just ended and unpaid. */
-export const useCurrentRide = () => useQuery(currentRideQuery).data?.booking;
+/** The active ride, or a recently completed unpaid one. It is polled in case the socket is blocked. */
+export function useCurrentRide() {
+  const isFocused = useIsFocused();
+  const { data } = useQuery({
+    ...currentRideQuery,
+    refetchInterval: ({ state }) => (isFocused && state.data?.booking ? limits.pollSeconds * SECOND : false)
+  });
+  return data?.booking;
+}
 
-/** Hands the ride's screen what is known, so that it opens at once, and also without a signal. */
 export function openRide(ride) {
-  queryClient.setQueryData(["bookings", "ride", ride.id], (known) => known ?? ride);
+  seedRideCache(ride);
   router.navigate(`/ride/${ride.id}`);
 }
 

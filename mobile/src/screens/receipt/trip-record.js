@@ -9,7 +9,7 @@ import { radii, space } from "@/design/tokens";
 import { DriverCard } from "@/screens/trip/driver-card";
 import { planAgain } from "@/screens/trip/plan-again";
 import { RideDetails } from "@/screens/trip/ride-details";
-import { PastRideHelp } from "@/screens/trip/ride-extras";
+import { PastRideHelp } from "@/screens/safety/ride-controls";
 import { useRideMap } from "@/screens/trip/use-ride-map";
 
 /** The route driven, who drove it, and what the rider can still do about a past ride. */

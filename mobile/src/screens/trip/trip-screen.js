@@ -3,13 +3,13 @@ import Headset from "lucide-react-native/icons/headset";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Banner, ProgressBar, Row } from "@/components";
+import { SosButton, TripActions } from "@/screens/safety/ride-controls";
 import { DriverCard } from "./driver-card";
 import { CancelRideButton, TripEndedButton } from "./ending-buttons";
 import { FareSummary } from "./fare-summary";
 import { LiveMapScreen } from "./live-map-screen";
 import { OtpCard } from "./otp-card";
 import { RentalUse } from "./rental-use";
-import { SosButton, TripActions } from "./ride-extras";
 import { TripHeadline } from "./trip-headline";
 
 const steps = ["assigned", "arriving", "started", "completed"];

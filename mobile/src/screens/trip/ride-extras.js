@@ -1,1 +1,0 @@
-export { PastRideHelp, SosButton, TripActions } from "@/screens/safety/ride-controls";
