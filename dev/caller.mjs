@@ -2,9 +2,9 @@
  * Calls the API with a bearer token. `get`, `post` and the like give the body, or throw an error
  * with the refusal's `status`, `code`, `fields` and `details`.
  */
-export function createCaller(baseUrl, token) {
+export function createCaller(baseUrl, token, sendRequest = fetch) {
   async function call(method, path, body, headers) {
-    const response = await fetch(baseUrl + path, {
+    const response = await sendRequest(baseUrl + path, {
       method,
       body: body && JSON.stringify(body),
       headers: {
