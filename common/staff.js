@@ -12,3 +12,35 @@ export const stuckAfterMinutes = { reportedEnded: 0, endedLate: 3, silent: 10, n
 
 /** A final fare within this share of its estimate counts as close. */
 export const CLOSE_PERCENT = 10;
+
+/** Every audit action, mapped to the type of record that its `subject` identifies. */
+export const auditSubjectTypes = {
+  signIn: "member",
+  "member.add": "member",
+  "member.remove": "member",
+  acknowledgeEmergency: "ticket",
+  replyToTicket: "ticket",
+  closeTicket: "ticket",
+  suspendDriver: "driver",
+  reinstateDriver: "driver",
+  saveHoliday: "holiday",
+  removeHoliday: "holiday",
+  answerRideWatch: "ride",
+  "ride.assign": "ride",
+  "ride.replaceDriver": "ride",
+  "ride.cancel": "ride",
+  "ride.end": "ride",
+  "ride.lowerFare": "ride",
+  "travel.reconcile": "travelOrder",
+  "bankAccount.viewNumber": "bankAccount",
+  "bankAccount.verify": "bankAccount",
+  "bankAccount.reject": "bankAccount",
+  "payoutBatch.create": "batch",
+  "payoutBatch.download": "batch",
+  "withdrawal.pay": "withdrawal",
+  "withdrawal.reject": "withdrawal",
+  "fareRule.save": "fareRule",
+  "promo.add": "promo",
+  "promo.save": "promo",
+  "promo.end": "promo"
+};

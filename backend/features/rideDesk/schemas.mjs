@@ -3,7 +3,6 @@ import { stuckAfterMinutes } from "@payana/common/staff.js";
 import * as z from "zod";
 import { cursorInput } from "../../http/paging.mjs";
 import { idParams, moment, momentInput, place } from "../../http/schemas.mjs";
-import { paise } from "../fares/schemas.mjs";
 import { booking, exportedRide, rideSummary } from "../rides/schemas.mjs";
 import { rider, scene } from "../support/schemas.mjs";
 import { live } from "../tracking/schemas.mjs";
@@ -26,15 +25,7 @@ const forStaff = {
   stuck: z.enum(Object.keys(stuckAfterMinutes)).nullable()
 };
 const listedRide = rideSummary.extend(forStaff);
-const listedOrder = staffOrderSchema.extend({
-  kind: z.literal("travel"),
-  fromCode: z.string().nullable(),
-  toCode: z.string().nullable(),
-  endAt: moment,
-  passengers: z.int(),
-  refund: paise.nullable(),
-  createdAt: moment
-});
+const listedOrder = staffOrderSchema.extend({ kind: z.literal("travel") });
 
 export const ridePage = z.object({ rides: z.array(listedRide), next });
 export const bookingPage = z.object({

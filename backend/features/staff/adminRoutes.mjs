@@ -3,6 +3,7 @@ import * as z from "zod";
 import { cursorInput, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams, moment } from "../../http/schemas.mjs";
+import { addSubjectLabels } from "./audit.mjs";
 import { removeMember } from "./members.mjs";
 import { listAuditEntries, listMembers } from "./queries.mjs";
 import { member } from "./routes.mjs";
@@ -14,6 +15,7 @@ const entry = z.object({
   staffEmail: z.string().nullable().describe("Null for the command line"),
   action: z.string(),
   subject: z.string(),
+  subjectLabel: z.string().nullable().describe("The subject's reference, number or name, while it exists"),
   details: z.looseObject({}),
   at: moment
 });
@@ -30,7 +32,7 @@ export function addAdminRoutes(api, services) {
     }),
     async ({ query }) => {
       const { items, next } = toPage(await listAuditEntries(db, query.cursor), "at");
-      return { entries: items, next };
+      return { entries: await addSubjectLabels(db, items), next };
     }
   );
 

@@ -27,6 +27,19 @@ export const insertAuditEntry = (db, entry) => db.row(sql`insert into audit_log 
 export const listAuditEntries = (db, cursor) =>
   db.rows(sql`select * from audit_log where true ${pageClause("at", "id", { cursor })}`);
 
+export const listSubjectLabels = (db, ids) =>
+  db.rows(sql`
+    select id, label from (
+      select id, reference as label from rides
+      union all select id, reference from tickets
+      union all select id, reference from withdrawals
+      union all select id, name from drivers
+      union all select id, number::text from payout_batches
+      union all select account.id, name from bank_accounts account join users on users.id = user_id
+      union all select booking.id, coalesce(reference, name)
+        from travel_bookings booking join users on users.id = user_id
+    ) subjects where id = any(${ids}::uuid[])`);
+
 export const listMembers = (db) => db.rows(sql`select * from staff order by email`);
 
 export const deleteMember = (tx, id) => tx.row(sql`delete from staff where id = ${id} returning *`);

@@ -109,7 +109,21 @@ export const cabPlanSchema = z.object({
 });
 
 export const staffOrderSchema = travelBookingSchema
-  .pick({ id: true, mode: true, reference: true, price: true, startAt: true, status: true, waitingFor: true })
+  .pick({
+    id: true,
+    mode: true,
+    reference: true,
+    fromCode: true,
+    toCode: true,
+    passengers: true,
+    price: true,
+    refund: true,
+    startAt: true,
+    endAt: true,
+    createdAt: true,
+    status: true,
+    waitingFor: true
+  })
   .extend({
     title: z.string(),
     partnerName: z.string(),

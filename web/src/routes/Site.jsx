@@ -1,37 +1,24 @@
-import { Suspense, useEffect, useRef } from "react";
+import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
 import { Route, Switch, useLocation } from "wouter";
 import { ErrorBoundary } from "../components/layout/ErrorBoundary.jsx";
 import { OfflineBanner } from "../components/layout/OfflineBanner.jsx";
 import { Loading } from "../components/ui/Loading.jsx";
 import { AccountDialog } from "../features/account/AccountDialog.jsx";
+import { useFocusOnNavigation } from "../hooks/useFocusOnNavigation.js";
 import { useOnline } from "../hooks/useOnline.js";
 import { NotFoundPage } from "./NotFoundPage.jsx";
 import { pageAt } from "./pageAt.js";
-import styles from "./Site.module.css";
 import { SiteHeader } from "./SiteHeader.jsx";
-
-/** After a move to another page, reading and the keyboard start from the top of its content. */
-function useFocusOnArrival(path) {
-  const content = useRef(null);
-  const shownPath = useRef(path);
-  useEffect(() => {
-    if (shownPath.current === path) return;
-    shownPath.current = path;
-    content.current.focus({ preventScroll: true });
-    scrollTo(0, 0);
-  }, [path]);
-  return content;
-}
 
 export function Site() {
   const { t } = useTranslation("site");
   const [path] = useLocation();
-  const content = useFocusOnArrival(path);
+  const content = useFocusOnNavigation(path);
 
   return (
     <>
-      <a className={styles.skip} href="#content">
+      <a className="skip-link" href="#content">
         {t("nav.skip")}
       </a>
       <SiteHeader />

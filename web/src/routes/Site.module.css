@@ -1,17 +1,3 @@
-.skip {
-  position: absolute;
-  z-index: 2;
-  top: 4px;
-  left: 8px;
-  padding: 12px 16px;
-  border-radius: var(--radius-control);
-  background: var(--panel);
-}
-
-.skip:not(:focus) {
-  translate: 0 -200%;
-}
-
 .header {
   display: flex;
   flex-wrap: wrap;

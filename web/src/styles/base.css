@@ -179,6 +179,20 @@
     white-space: nowrap;
   }
 
+  .skip-link {
+    position: absolute;
+    z-index: 2;
+    top: 4px;
+    left: 8px;
+    padding: 12px 16px;
+    border-radius: var(--radius-control);
+    background: var(--panel);
+  }
+
+  .skip-link:not(:focus) {
+    translate: 0 -200%;
+  }
+
   .visually-hidden {
     position: absolute;
     width: 1px;

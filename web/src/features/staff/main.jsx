@@ -1,13 +1,14 @@
-import { Brand } from "../../components/layout/Brand.jsx";
 import { Connected } from "../../components/layout/Connected.jsx";
-import { createSession } from "../../services/createSession.js";
 import { startPage } from "../../startPage.jsx";
-
-const session = createSession("staff");
+import { session } from "./api.js";
+import { Desk } from "./shell/Desk.jsx";
 
 startPage(
   <Connected http={session.http}>
-    <Brand />
+    <Desk />
   </Connected>,
-  import.meta.glob("../../../../common/text/*/{common,input,ride,web/ui}.json")
+  import.meta.glob([
+    "../../../../common/text/*/{common,input,ride}.json",
+    "../../../../common/text/*/web/{ui,pages/myBookings,staff/*}.json"
+  ])
 );

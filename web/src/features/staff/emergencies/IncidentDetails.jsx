@@ -1,0 +1,22 @@
+import { MapPinOff } from "lucide-react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "../../../components/ui/Notice.jsx";
+import { DriverSection, RiderSection } from "../components/People.jsx";
+import { PositionMap } from "../components/PositionMap.jsx";
+
+/** Shows the position, rider and driver of `incident`, an emergency or a ride-watch question. */
+export function IncidentDetails({ incident: { rider, driver, trip, position } }) {
+  const { t } = useTranslation("deskSupport");
+  return (
+    <>
+      {(trip || position) && <PositionMap trip={trip} position={position} />}
+      {!position && (
+        <Notice tone="warning" icon={MapPinOff}>
+          {t("emergency.noPosition")}
+        </Notice>
+      )}
+      <RiderSection rider={rider} />
+      {driver && <DriverSection driver={driver} />}
+    </>
+  );
+}
