@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import helmet from "@fastify/helmet";
 import { limits } from "@payana/common/limits.js";
 import { pickLanguage } from "@payana/common/text/settings.js";
 import Fastify, { LogController } from "fastify";
@@ -8,7 +7,7 @@ import { loadFeatures } from "./features/index.mjs";
 import { serveApi } from "./http/api.mjs";
 import { endConnectionsOnClose } from "./http/connections.mjs";
 import { answerError } from "./http/errors.mjs";
-import { securityHeaders } from "./http/securityHeaders.mjs";
+import { addSecurityHeaders } from "./http/securityHeaders.mjs";
 import { logRequest } from "./log.mjs";
 import { startRealtime } from "./realtime.mjs";
 import { closeServices, createServices } from "./services.mjs";
@@ -43,7 +42,7 @@ export async function createApp(parts) {
   endConnectionsOnClose(http);
   http.addHook("onResponse", logRequest);
   for (const feature of features) feature.watch?.(http);
-  await http.register(helmet, securityHeaders(config));
+  addSecurityHeaders(http, config);
   await http.register(serveApi, { prefix: "/api", config, features, authenticators });
   for (const feature of features) await feature.pages?.(http);
 

@@ -18,7 +18,14 @@ async function createRide(until, options) {
 test("a booking has its owner, driver, OTP and share token in the list and in the detail", async () => {
   const { rider, driver, ride, path } = await createRide("assigned");
   const { token } = await rider.post(`${path}/share`);
-  const expected = { userId: rider.user.id, driverId: driver.id, otp: ride.otp, promoCode: null, discount: 0, shareToken: token };
+  const expected = {
+    userId: rider.user.id,
+    driverId: driver.id,
+    otp: ride.otp,
+    promoCode: null,
+    discount: 0,
+    shareToken: token
+  };
   expect(await reread(rider, ride)).toMatchObject(expected);
   expect((await rider.get("/bookings")).bookings).toMatchObject([expected]);
 });
@@ -68,7 +75,9 @@ test("a trusted contact and a ticket reference their rider", async () => {
 test("a referral references both riders", async () => {
   const rider = await newRider(backend);
   const friend = await newFriend(backend, rider);
-  expect((await rider.get("/referrals")).referrals).toMatchObject([{ referrerId: rider.user.id, refereeId: friend.user.id }]);
+  expect((await rider.get("/referrals")).referrals).toMatchObject([
+    { referrerId: rider.user.id, refereeId: friend.user.id }
+  ]);
 });
 
 test("a bank account has a masked account number", async () => {

@@ -1,5 +1,7 @@
-/** Helmet's settings. Code, styles, fonts and tiles come from this server alone. */
-export function securityHeaders({ corsOrigins, publicUrl }) {
+import helmet from "helmet";
+
+/** Code, styles, fonts and tiles come from this server alone. */
+function buildHelmetOptions({ corsOrigins, publicUrl }) {
   const secure = publicUrl.startsWith("https:");
   return {
     strictTransportSecurity: secure,
@@ -15,4 +17,10 @@ export function securityHeaders({ corsOrigins, publicUrl }) {
       }
     }
   };
+}
+
+/** Builds the middleware once. @fastify/helmet parses its options again on every request. */
+export function addSecurityHeaders(http, config) {
+  const setHeaders = helmet(buildHelmetOptions(config));
+  http.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, done));
 }

@@ -1,7 +1,7 @@
 import { addAccountRoutes } from "./routes.mjs";
-import { findSession } from "./sessions.mjs";
+import { createRiderAuthenticator } from "./sessions.mjs";
 
 export const createFeature = (services) => ({
   routes: (api) => addAccountRoutes(api, services),
-  authenticators: { rider: (token) => findSession(services, token) }
+  authenticators: { rider: createRiderAuthenticator(services) }
 });

@@ -1,3 +1,4 @@
+import { findRowPerKey } from "../../db/batch.mjs";
 import { assignments, columnsAndValues, sql } from "../../db/sql.mjs";
 
 export const findUser = (db, id) => db.row(sql`select * from users where id = ${id}`);
@@ -22,11 +23,15 @@ export const deleteUser = (db, id) => db.row(sql`delete from users where id = ${
 
 export const insertSession = (db, session) => db.row(sql`insert into sessions ${columnsAndValues(session)}`);
 
-export const findLiveSession = (db, tokenHash, now) =>
-  db.row(sql`
-    select users.id, token_hash, expires_at, deletion_requested_at
-    from sessions join users on users.id = user_id
-    where token_hash = ${tokenHash} and expires_at > ${now}`);
+export const findLiveSessions = (db, tokenHashes, now) =>
+  findRowPerKey(
+    db,
+    tokenHashes,
+    sql`
+      select users.id, token_hash, expires_at, deletion_requested_at
+      from sessions join users on users.id = user_id
+      where token_hash = batch.key and expires_at > ${now}`
+  );
 
 export const extendSession = (db, tokenHash, expiresAt) =>
   db.row(sql`update sessions set expires_at = ${expiresAt} where token_hash = ${tokenHash}`);

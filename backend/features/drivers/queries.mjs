@@ -1,3 +1,4 @@
+import { findRowPerKey } from "../../db/batch.mjs";
 import { assignments, columnsAndValues, sql } from "../../db/sql.mjs";
 
 export const upsertDriver = (db, id, driver) =>
@@ -16,9 +17,11 @@ export const markSuspendedByStaff = (db, id, suspended) =>
 export const insertDriverSession = (db, session) =>
   db.row(sql`insert into driver_sessions ${columnsAndValues(session)}`);
 
-export const findDriverSession = (db, tokenHash, now) =>
-  db.row(
-    sql`select driver_id as id from driver_sessions where token_hash = ${tokenHash} and expires_at > ${now}`
+export const findDriverSessions = (db, tokenHashes, now) =>
+  findRowPerKey(
+    db,
+    tokenHashes,
+    sql`select driver_id as id from driver_sessions where token_hash = batch.key and expires_at > ${now}`
   );
 
 export const deleteOldDriverSessions = (db, { now }) =>

@@ -83,7 +83,7 @@ export const start = (services, call) =>
 export async function complete(services, call) {
   const seen = driversOwn(await findRide(services.db, call.rideId), call.driverId);
   if (seen.status === "completed") return seen;
-  await recordFixes(services, call.driverId, call.points);
+  await recordFixes(services, [{ driverId: call.driverId, points: call.points }]);
   const metered = await meterRide(services, seen, services.clock.now());
   return onOwnRide(services, call, ({ tx, ride }) =>
     ride.status === "completed" ? ride : completeRide(services, tx, ride, { ...metered, by: "driver" })

@@ -1,23 +1,29 @@
 import { after, MINUTE } from "@payana/common/durations.js";
 import { saveFixes } from "./queries.mjs";
 
-const CLOCK_SLACK = MINUTE;
+const MAX_CLOCK_SKEW = MINUTE;
 
-/** Keeps a driver's fixes. One from the future would hide every true fix until its time came. */
-export async function recordFixes({ clock, db }, driverId, points) {
-  const now = clock.now();
-  const horizon = after(now, CLOCK_SLACK);
-  const fixes = points
-    .filter(({ at }) => at <= horizon)
-    .map((fix) => ({
-      ...fix,
-      heading: Math.round(Math.max(0, fix.heading ?? 0)) % 360,
-      accuracy: fix.accuracy && Math.ceil(fix.accuracy)
+/** Drops fixes dated after `latestAt`: one would hide every valid fix until its timestamp had passed. */
+const normalizeFixes = ({ driverId, points }, latestAt) =>
+  points
+    .filter(({ at }) => at <= latestAt)
+    .map(({ at, lat, lng, heading, accuracy }) => ({
+      driverId,
+      at,
+      lat,
+      lng,
+      heading: Math.round(Math.max(0, heading ?? 0)) % 360,
+      accuracy: accuracy && Math.ceil(accuracy)
     }));
 
-  if (fixes.length) {
-    const newest = fixes.reduce((a, b) => (b.at >= a.at ? b : a));
-    await saveFixes(db, driverId, newest.at > now ? { ...newest, at: now } : newest, fixes);
-  }
-  return { kept: fixes.length, inFuture: points.length - fixes.length };
+/** Saves `reports`, each `{driverId, points}`, in one statement. Returns `{kept, inFuture}` for each. */
+export async function recordFixes({ clock, db }, reports) {
+  const now = clock.now();
+  const fixesByReport = reports.map((report) => normalizeFixes(report, after(now, MAX_CLOCK_SKEW)));
+  const fixes = fixesByReport.flat();
+  if (fixes.length) await saveFixes(db, fixes, now);
+  return fixesByReport.map(({ length: kept }, index) => ({
+    kept,
+    inFuture: reports[index].points.length - kept
+  }));
 }

@@ -1,18 +1,27 @@
+import { findRowPerKey } from "../../db/batch.mjs";
 import { empty, sql } from "../../db/sql.mjs";
 
-/** One statement, as it runs for every driver every few seconds. Only a trip's fixes are kept. */
-export const saveFixes = (db, driverId, newest, fixes) =>
+/**
+ * Updates each driver's position and stores the fixes of started rides. A position is dated no later than
+ * `now`. Rows are written in key order, so that concurrent batches cannot deadlock.
+ */
+export const saveFixes = (db, fixes, now) =>
   db.row(sql`
-    with moved as (
+    with fix as (
+      select * from rows from (json_to_recordset(${JSON.stringify(fixes)}) as (
+        "driverId" uuid, at timestamptz, lat float8, lng float8, accuracy real, heading smallint)) with ordinality),
+    moved as (
       insert into driver_positions as known (driver_id, lat, lng, heading, at)
-      values (${driverId}, ${newest.lat}, ${newest.lng}, ${newest.heading}, ${newest.at})
+      select distinct on ("driverId") "driverId", lat, lng, heading, least(fix.at, ${now})
+      from fix order by "driverId", fix.at desc, ordinality desc
       on conflict (driver_id) do update
       set lat = excluded.lat, lng = excluded.lng, heading = excluded.heading, at = excluded.at
       where excluded.at >= known.at)
     insert into ride_fixes (ride_id, at, lat, lng, accuracy, heading)
-    select rides.id, fix.at, fix.lat, fix.lng, fix.accuracy, fix.heading
-    from rides, json_populate_recordset(null::ride_fixes, ${JSON.stringify(fixes)}) fix
-    where driver_id = ${driverId} and status = 'started' and fix.at >= started_at
+    select ride.id, at, lat, lng, accuracy, heading
+    from fix, lateral (
+      select id from rides where driver_id = "driverId" and status = 'started' and started_at <= at limit 1) ride
+    order by ride.id, at
     on conflict do nothing`);
 
 const fixList = sql`
@@ -33,10 +42,14 @@ export const liveJoins = sql`
   left join ride_progress progress on progress.ride_id = rides.id
   left join driver_positions position on position.driver_id = rides.driver_id and progress.ride_id is not null`;
 
-export const findLiveRide = (db, id, userId) =>
-  db.row(sql`
-    select rides.id, status, version, flags, rates, started_at, ${liveColumns}
-    from rides ${liveJoins} where rides.id = ${id} and user_id = ${userId}`);
+export const findLiveRides = (db, rideIds) =>
+  findRowPerKey(
+    db,
+    rideIds,
+    sql`
+      select rides.id, user_id, status, version, flags, rates, started_at, ${liveColumns}
+      from rides ${liveJoins} where rides.id = batch.key::uuid`
+  );
 
 export const deleteProgress = (tx, rideId) =>
   tx.row(sql`delete from ride_progress where ride_id = ${rideId}`);
