@@ -10,7 +10,12 @@ const phone = z
 const address = (protocol) => z.url({ protocol, error: "is not an address of the right kind" });
 const count = z.coerce.number().int().positive();
 const port = z.coerce.number().int().min(0).max(65_535);
-const list = z.string().transform((text) => text.split(",").map((item) => item.trim()));
+const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const ipRange = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  "must list IP addresses or CIDR ranges"
+);
+const origin = address(/^https?$/).transform((url) => new URL(url).origin);
 
 function fromJson(text, context) {
   try {
@@ -55,6 +60,7 @@ const settings = {
   MAIL_FROM: z.string().optional(),
   SMS_URL: address(/^https?$/),
   SMS_DLT_FILE: z.string().optional(),
+  GATEWAY_TIMEOUT_MS: count.default(10_000),
   SUPPORT_PHONE: phone,
   ON_CALL_PHONE: phone.optional(),
 
@@ -66,10 +72,14 @@ const settings = {
   DRAIN_MS: z.coerce.number().int().min(0).default(5000),
   METRICS_HOST: z.string().default("127.0.0.1"),
   METRICS_PORT: port.optional(),
-  TRUSTED_PROXIES: list.default([]),
-  CORS_ORIGINS: list.default([]),
+  TRUSTED_PROXIES: list.pipe(z.array(ipRange)).default([]),
+  CORS_ORIGINS: list.pipe(z.array(origin)).default([]),
   REQUESTS_PER_MINUTE: count.default(600),
-  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(["silent", "error", "warn", "info", "debug"], "must be silent, error, warn, info or debug"))
+    .default("info"),
 
   MAP_DIR: z.string().default(path.join(import.meta.dirname, "../var/map")),
   WEBSITE_DIR: z.string().default(path.join(import.meta.dirname, "../web/dist")),

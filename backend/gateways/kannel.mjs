@@ -1,17 +1,16 @@
-import { readFileSync } from "node:fs";
+import { loadDltRegistration } from "./dlt.mjs";
 import { GatewayFailure } from "./failure.mjs";
 
-const TIMEOUT_MS = 10_000;
 const ACCEPTED = 202;
 const REFUSALS = [400, 403];
 const GSM_ALPHABET = /^[\n\r -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
 
-export function createKannelGateway({ smsUrl, smsDltFile }) {
-  const dlt = smsDltFile && JSON.parse(readFileSync(smsDltFile, "utf8"));
+export function createKannelGateway({ smsUrl, smsDltFile, gatewayTimeoutMs }) {
+  const dlt = smsDltFile && loadDltRegistration(smsDltFile);
 
   return {
     async send({ to, text, template, language }) {
-      const templateId = dlt?.templates[template]?.[language];
+      const templateId = dlt?.templates[template]?.[language]?.id;
       const query = {
         to,
         text,
@@ -22,11 +21,10 @@ export function createKannelGateway({ smsUrl, smsDltFile }) {
       const url = new URL(smsUrl);
       for (const [name, value] of Object.entries(query)) url.searchParams.set(name, value);
 
-      const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT_MS), redirect: "error" }).catch(
-        (error) => {
-          throw new GatewayFailure(`No answer from the SMS gateway: ${error.cause?.code ?? error.name}`);
-        }
-      );
+      const signal = AbortSignal.timeout(gatewayTimeoutMs);
+      const response = await fetch(url, { signal, redirect: "error" }).catch((error) => {
+        throw new GatewayFailure(`No answer from the SMS gateway: ${error.cause?.code ?? error.name}`);
+      });
       await response.body?.cancel();
       const { status } = response;
       if (status === ACCEPTED) return;

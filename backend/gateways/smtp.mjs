@@ -1,25 +1,26 @@
 import nodemailer from "nodemailer";
+import pTimeout from "p-timeout";
 import { GatewayFailure } from "./failure.mjs";
 
-const TIMEOUT_MS = 10_000;
-
-export function createSmtpGateway({ smtpUrl, mailFrom, publicUrl }) {
-  // nodemailer reads its options from the address, so an operator's own values stand.
+export function createSmtpGateway({ smtpUrl, mailFrom, publicUrl, gatewayTimeoutMs }) {
+  // nodemailer reads its options from the URL, so an operator's own values take precedence.
   const url = new URL(smtpUrl);
   for (const option of ["connectionTimeout", "greetingTimeout", "socketTimeout"]) {
-    if (!url.searchParams.has(option)) url.searchParams.set(option, TIMEOUT_MS);
+    if (!url.searchParams.has(option)) url.searchParams.set(option, gatewayTimeoutMs);
   }
+  // `socketTimeout` only measures idle time, so a trickling reply would hold a job slot indefinitely.
+  const sendTimeout = { milliseconds: 3 * gatewayTimeoutMs };
   const transport = nodemailer.createTransport(url.href);
   const from = mailFrom ?? `Payana <no-reply@${new URL(publicUrl).hostname}>`;
 
   return {
     async send({ to, subject, text, html, attachments }) {
-      await transport
-        .sendMail({ from, to, subject, text, html, attachments })
-        .catch(({ code, responseCode }) => {
-          const refused = responseCode >= 500;
-          throw new GatewayFailure(`The mail server failed: ${responseCode ?? code}`, { refused });
-        });
+      try {
+        await pTimeout(transport.sendMail({ from, to, subject, text, html, attachments }), sendTimeout);
+      } catch ({ name, code, responseCode }) {
+        const refused = responseCode >= 500;
+        throw new GatewayFailure(`The mail server failed: ${responseCode ?? code ?? name}`, { refused });
+      }
     }
   };
 }

@@ -1,8 +1,6 @@
 import pLimit from "p-limit";
 import { Refusal } from "../refusal.mjs";
 
-const RETRY_AFTER_SECONDS = 2;
-
 /**
  * For work that may be shed. `gate(work)` runs `atOnce` pieces at a time, and refuses with 503 and
  * Retry-After once `mostWaiting` are in line.
@@ -12,7 +10,7 @@ export function createGate({ atOnce, mostWaiting }) {
 
   return async (work) => {
     if (limit.activeCount + limit.pendingCount >= atOnce + mostWaiting) {
-      throw new Refusal(503, "http:busy", { retryAfter: RETRY_AFTER_SECONDS });
+      throw new Refusal(503, "http:busy");
     }
     return limit(work);
   };

@@ -2,6 +2,8 @@ import { DatabaseUnavailable } from "../db/unavailable.mjs";
 import { Refusal } from "../refusal.mjs";
 import { text } from "../text.mjs";
 
+const RETRY_AFTER_SECONDS = 2;
+
 const isTextKey = (message) => /^\w+:[\w.]+$/.test(message);
 
 function describeInvalidInput(issues, t) {
@@ -24,7 +26,7 @@ export function describeRefusal({ code, textKey, field, details }, t) {
 
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
-  if (error instanceof DatabaseUnavailable) return new Refusal(503, "http:unavailable", { retryAfter: 2 });
+  if (error instanceof DatabaseUnavailable) return new Refusal(503, "http:unavailable");
   if (error.statusCode === 413) return new Refusal(413, "http:tooLarge");
   if (error.statusCode < 500) return new Refusal(error.statusCode, "http:malformed");
   return new Refusal(500, "http:internal");
@@ -37,6 +39,7 @@ export function answerError(error, request, reply) {
 
   const refusal = asRefusal(error);
   if (refusal.status >= 500 && refusal !== error) request.log.error({ err: error }, "request failed");
+  if (refusal.status === 503) reply.header("retry-after", RETRY_AFTER_SECONDS);
   if (refusal.details.retryAfter) reply.header("retry-after", refusal.details.retryAfter);
   return reply.code(refusal.status).send({ error: describeRefusal(refusal, t) });
 }

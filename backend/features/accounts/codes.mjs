@@ -1,6 +1,7 @@
 import { after, before, HOUR, MINUTE, SECOND } from "@payana/common/durations.js";
 import { limits } from "@payana/common/limits.js";
 import { lockName } from "../../db/sql.mjs";
+import { normalizeAddress } from "../../http/rateLimit.mjs";
 import { Refusal } from "../../refusal.mjs";
 import { randomDigits } from "../../secrets.mjs";
 import { findRecentCodes, insertCode, spendTry } from "./codeQueries.mjs";
@@ -30,7 +31,10 @@ function paceRefusal({ sentAt, fromIp }, now) {
 /** Sends a code unless too many went out lately, in which case it gives the Refusal. */
 export async function trySendCode({ clock, outbox, secrets }, tx, challenge, { ip, language }) {
   const now = clock.now();
-  const source = { addressHash: hashAddress(secrets, challenge), ipHash: secrets.digest("ip", ip) };
+  const source = {
+    addressHash: hashAddress(secrets, challenge),
+    ipHash: secrets.digest("ip", normalizeAddress(ip))
+  };
   await lockName(tx, source.addressHash);
   const refusal = paceRefusal(await findRecentCodes(tx, source, before(now, HOUR)), now);
   if (refusal) return refusal;

@@ -2,6 +2,7 @@ import compress from "@fastify/compress";
 import { travelModes } from "@payana/common/travel.js";
 import { travelSearchInput } from "@payana/common/travelInputs.js";
 import * as z from "zod";
+import { createGate } from "../../http/capacity.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams, pointText } from "../../http/schemas.mjs";
 import { found } from "../../refusal.mjs";
@@ -21,6 +22,8 @@ const rateLimit = { max: 60 };
 
 export async function addSearchRoutes(api, services) {
   const findLocations = createLocationFinder(services);
+  // A search holds megabytes of partner responses, so an unbounded number could exhaust memory.
+  const gate = createGate({ atOnce: 40, mostWaiting: 40 });
   await api.register(compress, { global: false });
 
   api.get(
@@ -51,7 +54,7 @@ export async function addSearchRoutes(api, services) {
       // Hundreds of results are close to a megabyte, and the rider may have one bar of signal.
       compress: { encodings: ["gzip"] }
     },
-    ({ body }) => searchOffers(services, body)
+    ({ body }) => gate(() => searchOffers(services, body))
   );
 }
 
