@@ -3,9 +3,9 @@ import { sql } from "../../backend/db/sql.mjs";
 import { lockRide } from "../../backend/features/rides/queries.mjs";
 import { newRider } from "../support/riders.mjs";
 import { bookRide } from "../support/rides.mjs";
-import { eventually, useCluster } from "./support/cluster.mjs";
+import { waitUntil, useCluster } from "./support/cluster.mjs";
 import { openSocket } from "./support/sockets.mjs";
-import { awaitMessage, shortTrip, underTraffic } from "./support/traffic.mjs";
+import { waitForMessage, shortTrip, runUnderTraffic } from "./support/traffic.mjs";
 
 const cluster = useCluster([{ DATABASE_TIMEOUT_MS: "1500" }]);
 
@@ -17,24 +17,24 @@ async function expectUnavailable(path, { token }) {
 }
 
 /** Fails the database at the worst moment for a job: when its work is done, and not yet recorded. */
-const failAsOtpArrives = (fault) =>
+const failDatabaseOnOtp = (fault) =>
   new Promise((resolve) => {
-    cluster.inbox.arrivals.on("message", function strike({ text }) {
+    cluster.inbox.arrivals.on("message", function onMessage({ text }) {
       if (!text.includes("trip OTP")) return;
-      this.off("message", strike);
+      this.off("message", onMessage);
       resolve(cluster.relays.database[fault]());
     });
   });
 
-test.each(["cut", "silence"])(
+test.each(["disconnect", "blackhole"])(
   "after a %s, requests, jobs, timers and sockets all carry on",
   async (fault) => {
     const rider = await newRider(cluster);
     const ride = await bookRide(rider, shortTrip);
     const { changes } = await openSocket(cluster.servers[0], { token: rider.token });
 
-    await underTraffic(cluster, async () => {
-      await failAsOtpArrives(fault);
+    await runUnderTraffic(cluster, async () => {
+      await failDatabaseOnOtp(fault);
       await Promise.all(["/health", "/me"].map((path) => expectUnavailable(path, rider)));
       cluster.relays.database.restore();
     });
@@ -44,8 +44,8 @@ test.each(["cut", "silence"])(
     await cluster.db.row(
       sql`update rides set search_until = ${now}, timer_at = ${now} where id = ${ride.id}`
     );
-    await awaitMessage(cluster, rider.user.phone, /no driver is available/);
-    await eventually(() => expect(changes).toContainEqual({ topic: "bookings", id: ride.id }));
+    await waitForMessage(cluster, rider.user.phone, /no driver is available/);
+    await waitUntil(() => expect(changes).toContainEqual({ topic: "bookings", id: ride.id }));
   }
 );
 
@@ -57,8 +57,8 @@ test("a ride is not left locked by a connection that went silent in mid-transact
   await cluster.db.transaction(async (tx) => {
     await lockRide(tx, ride.id);
     cancelling = rider.post(`/bookings/${ride.id}/cancel`);
-    await cluster.awaitLockWaiter();
-    cluster.relays.database.silence();
+    await cluster.waitForBlockedQuery();
+    cluster.relays.database.blackhole();
     cluster.relays.database.restore();
   });
 
@@ -68,7 +68,7 @@ test("a ride is not left locked by a connection that went silent in mid-transact
 test("a process that starts without its database says so and ends", async () => {
   const [server] = cluster.servers;
   await server.stop();
-  cluster.relays.database.cut();
+  cluster.relays.database.disconnect();
   await expect(server.start()).rejects.toThrow("The server ended");
-  await eventually(() => expect(cluster.logLines.at(-1)).toMatch(/^PostgreSQL/));
+  await waitUntil(() => expect(cluster.logLines.at(-1)).toMatch(/^PostgreSQL/));
 });

@@ -12,30 +12,31 @@ import { createTestDatabase } from "../../support/database.mjs";
 import { startRelay } from "./relay.mjs";
 import { createServerProcess } from "./serverProcess.mjs";
 
-const MOST_TRIES = 500;
+const MAX_ATTEMPTS = 500;
 
-export const eventually = (check) => vi.waitFor(check, { timeout: 50_000, interval: 50 });
+export const waitUntil = (check) => vi.waitFor(check, { timeout: 50_000, interval: 50 });
 
-/** Calls as a phone does through a load balancer: any process that is up, again and again with one key. */
-function insistentCaller(servers, token) {
-  let turn = 0;
+/** Acts as a phone behind a load balancer: round-robin over running servers, retrying with one idempotency key. */
+function createRetryingClient(servers, token) {
+  let requestCount = 0;
 
-  const insist = (method) => async (path, input, headers) => {
-    const keyed = { "idempotency-key": randomUUID(), ...headers };
-    for (let tries = 0; tries < MOST_TRIES; tries++) {
-      const up = servers.filter(({ url }) => url);
+  const withRetries = (method) => async (path, input, headers) => {
+    const requestHeaders = { "idempotency-key": randomUUID(), ...headers };
+    for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
+      const running = servers.filter(({ url }) => url);
+      const client = running[requestCount++ % running.length]?.as(token);
       try {
-        if (up.length) return await up[turn++ % up.length].as(token)[method](path, input, keyed);
+        if (client) return await client[method](path, input, requestHeaders);
       } catch (error) {
-        if (error.status && error.status !== 503) throw Object.assign(error, { isRepeat: tries > 0 });
+        if (error.status && error.status !== 503) throw Object.assign(error, { isRetry: attempt > 0 });
       }
       await sleep(100);
     }
-    throw new Error(`${method} ${path} was never answered`);
+    throw new Error(`${method} ${path} got no response in ${MAX_ATTEMPTS} attempts`);
   };
 
   const methods = ["get", "post", "put", "patch", "delete"];
-  return { token, ...Object.fromEntries(methods.map((method) => [method, insist(method)])) };
+  return { token, ...Object.fromEntries(methods.map((method) => [method, withRetries(method)])) };
 }
 
 /**
@@ -65,21 +66,23 @@ export function useCluster(processSettings) {
       PUBLIC_URL: "https://payana.example",
       PORT: "0"
     };
-    const servers = processSettings.map((own) => createServerProcess({ ...env, ...own }, cluster.logLines));
+    const servers = processSettings.map((settings) =>
+      createServerProcess({ ...env, ...settings }, cluster.logLines)
+    );
     const db = openDatabase({ databaseUrl: database.url, databasePool: 3 });
-    const dueJobs = () =>
+    const listDueJobs = () =>
       db.rows(sql`select task_identifier from graphile_worker.jobs where run_at <= now()`);
-    const awaitRow = (query) => eventually(async () => expect(await db.row(query)).not.toBeNull());
+    const waitForRow = (query) => waitUntil(async () => expect(await db.row(query)).not.toBeNull());
 
     Object.assign(cluster, { config: readConfig(env), db, inbox, partners, relays, servers });
-    cluster.as = (token) => insistentCaller(servers, token);
-    cluster.settle = () => eventually(async () => expect(await dueJobs()).toEqual([]));
-    cluster.awaitLockWaiter = () =>
-      awaitRow(
+    cluster.as = (token) => createRetryingClient(servers, token);
+    cluster.settle = () => waitUntil(async () => expect(await listDueJobs()).toEqual([]));
+    cluster.waitForBlockedQuery = () =>
+      waitForRow(
         sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
       );
-    cluster.awaitRunningJob = (name) =>
-      awaitRow(
+    cluster.waitForLockedJob = (name) =>
+      waitForRow(
         sql`select from graphile_worker.jobs where task_identifier = ${name} and locked_at is not null`
       );
     await Promise.all(servers.map((server) => server.start()));
@@ -88,8 +91,8 @@ export function useCluster(processSettings) {
   afterEach(({ task }) => {
     for (const relay of Object.values(cluster.relays)) relay.restore();
     cluster.partners.intercept();
-    const troubles = cluster.logLines.filter((line) => !line.startsWith('{"level":30'));
-    if (task.result.state === "fail") console.error(troubles.slice(-20).join("\n"));
+    const warnings = cluster.logLines.filter((line) => !line.startsWith('{"level":30'));
+    if (task.result.state === "fail") console.error(warnings.slice(-20).join("\n"));
   });
 
   afterAll(async () => {

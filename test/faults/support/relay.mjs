@@ -1,50 +1,50 @@
 import { once } from "node:events";
 import net from "node:net";
 
-/** A TCP relay on loopback in front of the server at `targetUrl`. It fails in the ways that a network does. */
-export async function startRelay(targetUrl, usualPort) {
+/** A TCP relay on loopback in front of the server at `targetUrl`. It simulates network failures. */
+export async function startRelay(targetUrl, defaultPort) {
   const { hostname, port } = new URL(targetUrl);
   const sockets = new Set();
 
-  function track(socket) {
+  function trackSocket(socket) {
     sockets.add(socket);
     return socket.on("error", () => {}).on("close", () => sockets.delete(socket));
   }
 
-  function passOn(caller) {
-    const target = track(net.connect({ host: hostname, port: port || usualPort, noDelay: true }));
+  function forwardConnection(caller) {
+    const target = trackSocket(net.connect({ host: hostname, port: port || defaultPort, noDelay: true }));
     for (const [from, to] of [
       [caller, target],
       [target, caller]
     ]) {
-      const follow = () => to.end();
-      from.on("close", follow).once("silenced", () => from.off("close", follow).unpipe());
+      const endPeer = () => to.end();
+      from.on("close", endPeer).once("blackholed", () => from.off("close", endPeer).unpipe());
       from.pipe(to);
     }
   }
 
-  let greet = passOn;
-  const server = net.createServer({ noDelay: true }, (caller) => greet(track(caller)));
+  let handleConnection = forwardConnection;
+  const server = net.createServer({ noDelay: true }, (caller) => handleConnection(trackSocket(caller)));
   await once(server.listen(0, "127.0.0.1"), "listening");
 
-  function cut() {
-    greet = (caller) => caller.destroy();
-    sockets.forEach(greet);
+  function disconnect() {
+    handleConnection = (caller) => caller.destroy();
+    sockets.forEach(handleConnection);
   }
 
   return {
     url: Object.assign(new URL(targetUrl), { host: `127.0.0.1:${server.address().port}` }).href,
-    cut,
-    /** Neither side hears of it, and connections that are open now never carry another byte. */
-    silence() {
-      greet = () => {};
-      for (const socket of sockets) socket.emit("silenced");
+    disconnect,
+    /** Drops all traffic without closing any socket. Connections open now stay dead after `restore`. */
+    blackhole() {
+      handleConnection = () => {};
+      for (const socket of sockets) socket.emit("blackholed");
     },
-    /** Gives each new connection to `speak(socket)` instead. */
-    impersonate: (speak) => (greet = speak),
-    restore: () => (greet = passOn),
+    /** Passes each new connection to `handler(socket)` instead. */
+    intercept: (handler) => (handleConnection = handler),
+    restore: () => (handleConnection = forwardConnection),
     close() {
-      cut();
+      disconnect();
       server.close();
     }
   };

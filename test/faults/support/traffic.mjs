@@ -7,19 +7,19 @@ import { newPhone, newRider } from "../../support/riders.mjs";
 import { bookRide, kmSouth, mgRoad, reread } from "../../support/rides.mjs";
 import { raiseSos } from "../../support/safety.mjs";
 import { bookOffer, findOffer } from "../../support/travel.mjs";
-import { eventually } from "./cluster.mjs";
+import { waitUntil } from "./cluster.mjs";
 
 export const shortTrip = { destination: kmSouth(3) };
 
-export const awaitMessage = ({ inbox }, address, pattern) =>
-  eventually(() => {
+export const waitForMessage = ({ inbox }, address, pattern) =>
+  waitUntil(() => {
     const texts = inbox.to(address).map(({ text }) => text);
     expect(texts).toContainEqual(expect.stringMatching(pattern));
     return texts.join().match(pattern)[0];
   });
 
 export const findFlight = (rider) =>
-  eventually(() =>
+  waitUntil(() =>
     findOffer(rider, {
       date: after(new Date(), 8 * DAY)
         .toISOString()
@@ -27,18 +27,18 @@ export const findFlight = (rider) =>
     })
   );
 
-/** Gives nothing for a refusal that only shows that the first try got through. */
-const unlessRepeat = (code) => (error) => {
-  if (!error.isRepeat || error.code !== code) throw error;
+/** Ignores the error `code` on a retry, where it only means that the first attempt succeeded. */
+const ignoreOnRetry = (code) => (error) => {
+  if (!error.isRetry || error.code !== code) throw error;
 };
 
-async function join(cluster, profile) {
+async function signUp(cluster, profile) {
   const phone = newPhone();
-  await cluster.as().post("/auth/code", { phone }).catch(unlessRepeat("codeTooSoon"));
-  const code = await awaitMessage(cluster, phone, /\d{6}/);
-  const session = await cluster.as().post("/auth/verify", { phone, code }).catch(unlessRepeat("wrongCode"));
+  await cluster.as().post("/auth/code", { phone }).catch(ignoreOnRetry("codeTooSoon"));
+  const code = await waitForMessage(cluster, phone, /\d{6}/);
+  const session = await cluster.as().post("/auth/verify", { phone, code }).catch(ignoreOnRetry("wrongCode"));
   // A code works once, so a rider whose answer was lost starts again.
-  if (!session) return join(cluster, profile);
+  if (!session) return signUp(cluster, profile);
   const rider = cluster.as(session.token);
   const user = await rider.patch("/me", {
     name: "Asha Rao",
@@ -48,9 +48,9 @@ async function join(cluster, profile) {
   return { ...rider, user, code };
 }
 
-/** One rider's day: joining, a whole ride with a message and an SOS, and a flight. Gives what was acknowledged. */
-export async function liveOneDay(cluster, profile) {
-  const rider = await join(cluster, profile);
+/** Signs up, takes a ride with a message and an SOS, and books a flight. Returns the acknowledged records. */
+export async function runRiderScenario(cluster, profile) {
+  const rider = await signUp(cluster, profile);
   const contact = await rider.post("/me/contacts", { name: "Amma", phone: newPhone() });
   const driver = await newDriver(cluster, { at: mgRoad });
   const ride = await bookRide(rider, shortTrip);
@@ -71,51 +71,53 @@ export async function liveOneDay(cluster, profile) {
   return { rider, driver, contact, ride, message, otp, fix, link, emergency, finalFare, flight };
 }
 
-async function expectKeptOnce(cluster, day) {
-  const { rider, ride } = day;
+async function expectStoredOnce(cluster, scenario) {
+  const { rider, ride } = scenario;
   const { id, phone, email } = rider.user;
   const { db } = cluster;
 
   const rides = await db.rows(sql`select id, final_fare, timeline from rides where user_id = ${id}`);
   const actions = ["book", "accept", "depart", "start", "complete", "confirmPayment", "rate"];
   const timeline = actions.map((action) => ({ action }));
-  expect(rides).toMatchObject([{ id: ride.id, finalFare: day.finalFare, timeline }]);
+  expect(rides).toMatchObject([{ id: ride.id, finalFare: scenario.finalFare, timeline }]);
   expect(await db.rows(sql`select lat, lng from ride_fixes where ride_id = ${ride.id}`)).toContainEqual(
-    day.fix
+    scenario.fix
   );
-  expect((await rider.get(`/bookings/${ride.id}/messages`)).messages).toMatchObject([{ id: day.message.id }]);
-  expect(await db.rows(sql`select id from tickets where user_id = ${id}`)).toEqual([
-    { id: day.emergency.id }
+  expect((await rider.get(`/bookings/${ride.id}/messages`)).messages).toMatchObject([
+    { id: scenario.message.id }
   ]);
-  await eventually(async () => {
+  expect(await db.rows(sql`select id from tickets where user_id = ${id}`)).toEqual([
+    { id: scenario.emergency.id }
+  ]);
+  await waitUntil(async () => {
     const flights = await db.rows(sql`select id, status from travel_bookings where user_id = ${id}`);
-    expect(flights).toEqual([{ id: day.flight.id, status: "confirmed" }]);
+    expect(flights).toEqual([{ id: scenario.flight.id, status: "confirmed" }]);
   });
-  await awaitMessage(cluster, phone, `${day.otp} is your Payana trip OTP`);
-  await awaitMessage(cluster, email, day.otp);
-  await awaitMessage(cluster, day.contact.phone, /^SOS/);
+  await waitForMessage(cluster, phone, `${scenario.otp} is your Payana trip OTP`);
+  await waitForMessage(cluster, email, scenario.otp);
+  await waitForMessage(cluster, scenario.contact.phone, /^SOS/);
 }
 
 /**
- * Keeps riders busy while `trouble` runs. Then checks that nothing acknowledged is lost, that no record
- * is doubled and that no ride is stuck. Gives the number of riders served.
+ * Keeps riders busy while `injectFault` runs. Then checks that nothing acknowledged is lost, that no record
+ * is doubled and that no ride is stuck. Returns the rider count.
  */
-export async function underTraffic(cluster, trouble) {
+export async function runUnderTraffic(cluster, injectFault) {
   const referrer = await newRider(cluster);
   const earlierOrders = cluster.partners.orders.size;
   const profile = { referredByCode: referrer.user.referralCode };
-  const days = [];
-  let isOver = false;
+  const scenarios = [];
+  let isFinished = false;
 
   const riders = times(3, async () => {
-    while (!isOver) days.push(await liveOneDay(cluster, profile));
+    while (!isFinished) scenarios.push(await runRiderScenario(cluster, profile));
   });
-  await Promise.all([...riders, trouble().finally(() => (isOver = true))]);
+  await Promise.all([...riders, injectFault().finally(() => (isFinished = true))]);
 
-  for (const day of days) await expectKeptOnce(cluster, day);
-  const royalty = days.reduce((sum, { finalFare }) => sum + finalFare / 20, 0);
+  for (const scenario of scenarios) await expectStoredOnce(cluster, scenario);
+  const royalty = scenarios.reduce((sum, { finalFare }) => sum + finalFare / 20, 0);
   expect(await referrer.get("/referrals")).toMatchObject({ balance: royalty });
-  expect(cluster.partners.orders.size - earlierOrders).toBe(days.length);
+  expect(cluster.partners.orders.size - earlierOrders).toBe(scenarios.length);
   await cluster.settle();
-  return days.length;
+  return scenarios.length;
 }
