@@ -1,7 +1,6 @@
 import { lapse } from "./ledger.mjs";
 import { findWallet, listEntries, lockWallet } from "./ledgerQueries.mjs";
 import { deleteUnqualified, findReferralOf, listReferrals, updateReferral } from "./queries.mjs";
-import { spendPhone } from "./royalty.mjs";
 import { referralView } from "./schemas.mjs";
 
 export const personalDataListeners = (services) => ({
@@ -22,8 +21,6 @@ export const personalDataListeners = (services) => ({
 
     const earned = await findReferralOf(tx, userId);
     if (!earned) return;
-    // The rider may have moved to another phone since that first ride.
-    await spendPhone(services, tx, userId);
     // Whoever knows the referrer could otherwise tell whose ride it was.
     await updateReferral(tx, earned.id, { rideId: null });
   }

@@ -8,7 +8,7 @@ import { findReferralOf, insertRoyaltyPhone, updateReferral } from "./queries.mj
 export const royaltyOn = (fare) => Math.floor((fare * ROYALTY_PERCENT) / 100);
 
 /** Says whether the rider's phone had yet to earn anyone a royalty. From now on it has. */
-export async function spendPhone({ secrets }, tx, userId) {
+async function spendPhone({ secrets }, tx, userId) {
   const { phone } = await findUser(tx, userId);
   return Boolean(await insertRoyaltyPhone(tx, secrets.lastingDigest("royalty", phone)));
 }

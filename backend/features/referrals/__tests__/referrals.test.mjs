@@ -2,9 +2,10 @@ import { DAY } from "@payana/common/durations.js";
 import { retention } from "@payana/common/retention.js";
 import { expect, test } from "vitest";
 import { useBackend } from "../../../../test/support/backend.mjs";
-import { newRider } from "../../../../test/support/riders.mjs";
+import { lastCode, newPhone, newRider } from "../../../../test/support/riders.mjs";
 import { takeRide } from "../../../../test/support/rides.mjs";
 import { newFriend, thousandRupeeTrip } from "../../../../test/support/royalties.mjs";
+import { searchDatabase } from "../../../../test/support/searchDatabase.mjs";
 import { lowerFare } from "../../rides/completion.mjs";
 import { lockRide } from "../../rides/queries.mjs";
 
@@ -81,4 +82,21 @@ test("a re-created account earns no second royalty, and the first one stands", a
       { name: null, royalty: 11_00 }
     ]
   });
+});
+
+test("erasure after a change of phone keeps only the hash of the phone that earned the royalty", async () => {
+  const friend = await newFriend(backend, await newRider(backend));
+  await takeRide(backend, friend);
+  const phone = newPhone();
+  await friend.post("/me/address/code", { phone });
+  await friend.post("/me/address/verify", { phone, code: await lastCode(backend, phone) });
+  await friend.post("/me/deletion");
+  await backend.advance(retention.erasureDays * DAY);
+
+  const hashPhone = (number) => backend.services.secrets.lastingDigest("royalty", number);
+  const matches = await searchDatabase(backend, {
+    first: hashPhone(friend.user.phone),
+    second: hashPhone(phone)
+  });
+  expect(matches.royalty_phones).toEqual(["first"]);
 });
