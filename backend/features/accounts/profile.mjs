@@ -23,7 +23,7 @@ export function updateProfile(services, userId, { name, email, language, referre
 export const sendAddressCode = (services, userId, address, caller) =>
   sendCode(services, challengeFor(userId, address), caller);
 
-/** A rider who began again by email has now proved the phone of their earlier account. */
+/** Merges the email-only account `newcomer` into `owner`, after one rider has verified both addresses. */
 async function joinAccounts(services, tx, newcomer, owner) {
   const inUse = await services.events.emit(tx, "account.inUse", { userId: newcomer.id });
   if (inUse.some(Boolean)) throw new Refusal(409, "accounts:addressTaken");
@@ -50,5 +50,9 @@ export const confirmAddress = (services, userId, address, code) =>
       return updateUser(tx, userId, address.phone ? address : { ...address, pendingEmail: null });
     }
     if (address.phone && !user.phone) return joinAccounts(services, tx, user, owner);
+    const emailOwner = address.email && user.phone && (await lockUser(tx, owner.id));
+    if (emailOwner && !emailOwner.phone && emailOwner.email === address.email) {
+      return joinAccounts(services, tx, emailOwner, user);
+    }
     throw new Refusal(409, "accounts:addressTaken");
   });

@@ -83,3 +83,21 @@ test("an email account that holds something is not joined away", async () => {
   await again.post("/me/places", { kind: "home", place: { lat: 12.93, lng: 77.58, label: "Jayanagar" } });
   await expect(addPhone(again, earlier.user.phone)).rejects.toMatchObject({ code: "addressTaken" });
 });
+
+test("confirming an email merges the empty account that signing in with it created", async () => {
+  const email = "both@example.com";
+  const rider = await newRider(backend, { email });
+  const code = await lastCode(backend, email);
+  const emailSession = await signIn(backend, { email });
+  await rider.post("/me/address/verify", { email, code });
+  expect(await emailSession.get("/me")).toMatchObject({ id: rider.user.id, email, emailConfirmed: true });
+});
+
+test("confirming an email never merges an account that has its own phone", async () => {
+  const email = "shared@example.com";
+  await confirmEmail(backend, await newRider(backend, { email }));
+  await backend.advance(MINUTE);
+  await expect(confirmEmail(backend, await newRider(backend, { email }))).rejects.toMatchObject({
+    code: "addressTaken"
+  });
+});
