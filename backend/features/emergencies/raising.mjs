@@ -7,7 +7,7 @@ import { hasRoom } from "../chat/thread.mjs";
 import { textContacts } from "../contacts/contacts.mjs";
 import { listContacts } from "../contacts/queries.mjs";
 import { linkTo } from "../sharing/links.mjs";
-import { endLinkTo } from "../sharing/queries.mjs";
+import { endLinkTo, findLinkTo } from "../sharing/queries.mjs";
 import { aboutRide } from "../support/opening.mjs";
 import { findTicket, listReplies, lockOngoing, updateTicket } from "../support/queries.mjs";
 import { addReply, announce, createTicket } from "../support/tickets.mjs";
@@ -41,14 +41,14 @@ async function join(services, tx, emergency, { text, about }) {
   return emergency;
 }
 
-/** Each contact gets a link once. When its hours have run out, a repeat sends a new one. */
+/** Each contact gets a link once. If it has expired or been revoked, a repeat sends a new one. */
 async function tellContacts(services, tx, rider, emergency) {
   const now = services.clock.now();
   const subject = { userId: rider.id, emergencyId: emergency.id };
   const hasLapsed = emergency.linkEndsAt <= now;
   if (hasLapsed) await endLinkTo(tx, subject);
 
-  const told = hasLapsed ? [] : emergency.told;
+  const told = (await findLinkTo(tx, subject)) ? emergency.told : [];
   const contacts = (await listContacts(tx, rider.id))
     .filter(({ phone }) => !told.includes(phone))
     .slice(0, MOST_TOLD - told.length);

@@ -117,3 +117,13 @@ test("the rider sees an acknowledgement, and a repeat after it rings the desk ag
   await backend.advance(60 * SECOND);
   expect(await pagesAbout(sos)).toHaveLength(1);
 });
+
+test("an SOS repeated after a deletion request sends contacts a live link", async () => {
+  const rider = await newRiderWithContact(backend);
+  await raiseSos(rider);
+  await rider.post("/me/deletion");
+  await backend.advance(30 * SECOND);
+  await raiseSos(await signIn(backend, { phone: rider.user.phone }));
+  const latestSms = (await textsTo(backend, rider.contact)).at(-1);
+  expect(await followLink(backend, latestSms)).toMatchObject({ ended: false, sos: true });
+});
