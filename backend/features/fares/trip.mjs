@@ -22,6 +22,9 @@ function routeRefusal(plan, route, now) {
   }
   if (plan.bookingType === "city" && leavesCity(route))
     return refuse("tooFarForCity", { field: "destination" });
+  if (plan.stops.some((stop) => leavesCity({ metres: metresBetween(plan.pickup, stop) }))) {
+    return refuse("stopTooFar", { field: "stops" });
+  }
   const arrival = after(plan.scheduledAt ?? now, route.seconds * SECOND);
   return plan.returnAt <= arrival && refuse("returnBeforeArrival", { field: "returnAt", hours });
 }

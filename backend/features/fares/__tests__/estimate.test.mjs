@@ -50,6 +50,7 @@ test("a plan that cannot be ridden is refused at its field", async () => {
     [{ destination: kmSouth(61) }, "destination", /Outstation/],
     [{ destination: mgRoad }, "destination", /same place/],
     [{ bookingType: "rental", stops: times(11, kmSouth) }, "stops", /10 stops/],
+    [{ bookingType: "rental", stops: [kmSouth(5), kmSouth(61)] }, "stops", /within 60 km/],
     [roundTrip, "returnAt", /start back/],
     [{ ...roundTrip, returnAt: fromNow(5 * HOUR) }, "returnAt", /later return/],
     [{ ...roundTrip, returnAt: fromNow(31 * DAY) }, "returnAt", /30 days/],
