@@ -13,9 +13,18 @@ const locate = (polyline, position) => locateOnPath(decodePath(polyline), positi
 function countReached(ride, position) {
   if (ride.status !== "started") return 0;
   const passable = ride.destination ? waypointsOf(ride).slice(0, -1) : ride.stops;
-  const isHere = (place) => metresBetween(place, position) < REACHED_METRES[ride.bookingType];
-  const next = passable[ride.placesReached];
-  return ride.placesReached + (next && isHere(next) ? 1 : 0);
+  let reachedCount = ride.placesReached;
+  if (reachedCount === passable.length) return reachedCount;
+
+  // A stop in a park or on a campus can be farther than REACHED_METRES from the nearest road.
+  const routeEnd = ride.route && decodePath(ride.route.polyline).at(-1);
+  // After a loss of signal, one batch of fixes can pass several stops.
+  for (const fix of [...ride.fixes, position]) {
+    const isNear = (point) => point && metresBetween(point, fix) < REACHED_METRES[ride.bookingType];
+    if (isNear(passable[reachedCount]) || (reachedCount === ride.placesReached && isNear(routeEnd)))
+      reachedCount++;
+  }
+  return reachedCount;
 }
 
 /** Where a driver stands on the way to the next place. A new `route` comes only when one is needed. */
