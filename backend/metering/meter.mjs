@@ -1,5 +1,6 @@
 import { metresBetween } from "@payana/common/geo.js";
 import { bridgeGaps } from "./gaps.mjs";
+import { secondsApart } from "./motion.mjs";
 import { emptyMeter, isUsable, readMeter, stepMeter } from "./step.mjs";
 
 const PATH_STEP_METRES = 30;
@@ -11,30 +12,53 @@ export const feedMeter = (meter, fix) => stepMeter(meter, fix);
 
 export const meteredMetres = (meter) => Math.round(readMeter(meter));
 
-function thinned(points) {
+/** The trusted fixes and the roads across their gaps, without points closer than PATH_STEP_METRES. */
+function buildPath(steps, bridges) {
   const path = [];
-  for (const [index, { lat, lng }] of points.entries()) {
-    const isEnd = index === 0 || index === points.length - 1;
-    if (isEnd || metresBetween(path.at(-1), { lat, lng }) >= PATH_STEP_METRES) path.push({ lat, lng });
+  function addPoint({ lat, lng }, isLast) {
+    if (isLast || !path.length || metresBetween(path.at(-1), { lat, lng }) >= PATH_STEP_METRES)
+      path.push({ lat, lng });
   }
+  steps.forEach(({ fix }, index) => {
+    bridges.get(index)?.path.forEach((point) => addPoint(point, false));
+    addPoint(fix, index === steps.length - 1);
+  });
   return path;
 }
 
-/** Meters a whole trip, whatever order its fixes came in. `firstAt` and `lastAt` are null without good fixes. */
-export async function meterTrace(fixes, { router } = {}) {
+const getLongestGapSeconds = (steps) =>
+  steps.reduce(
+    (longest, { fix }, index) => Math.max(longest, secondsApart(steps[index - 1]?.fix ?? fix, fix)),
+    0
+  );
+
+/**
+ * Meters a whole trip from `pages`, a sync or async iterable of fix arrays in time order.
+ * `firstAt` and `lastAt` are null without good fixes.
+ */
+export async function meterPages(pages, { router } = {}) {
   const trusted = [];
   const watcher = (fix, previous) => trusted.push({ fix, previous });
-  const inOrder = fixes.filter(isUsable).sort((a, b) => a.at - b.at || a.lat - b.lat || a.lng - b.lng);
-  const meter = inOrder.reduce((next, fix) => stepMeter(next, fix, watcher), emptyMeter());
+  let meter = emptyMeter();
+  for await (const page of pages) {
+    for (const fix of page) meter = stepMeter(meter, fix, watcher);
+  }
   const measured = readMeter(meter, watcher);
-
   const steps = trusted.filter(({ previous }, index) => previous || trusted[index + 1]?.previous);
   const bridges = router ? await bridgeGaps(router, steps, measured) : new Map();
+
   return {
     metres: Math.round([...bridges.values()].reduce((sum, { extraMetres }) => sum + extraMetres, measured)),
-    path: thinned(steps.flatMap(({ fix }, index) => [...(bridges.get(index)?.path ?? []), fix])),
+    path: buildPath(steps, bridges),
     goodFixes: steps.length,
     firstAt: steps[0]?.fix.at ?? null,
-    lastAt: steps.at(-1)?.fix.at ?? null
+    lastAt: steps.at(-1)?.fix.at ?? null,
+    longestGapSeconds: getLongestGapSeconds(steps)
   };
+}
+
+/** `meterPages` for one array of fixes in any order. */
+export function meterTrace(fixes, options) {
+  const sortedFixes = fixes.filter(isUsable).sort((a, b) => a.at - b.at || a.lat - b.lat || a.lng - b.lng);
+  return meterPages([sortedFixes], options);
 }

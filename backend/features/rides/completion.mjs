@@ -1,9 +1,9 @@
 import { encodePath } from "@payana/common/geo.js";
 import { PAISE_PER_RUPEE } from "@payana/common/money.js";
-import { meterTrace } from "../../metering/meter.mjs";
+import { meterPages } from "../../metering/meter.mjs";
 import { Refusal } from "../../refusal.mjs";
 import { priceFare } from "../fares/pricing.mjs";
-import { findFixes, insertPath } from "../tracking/queries.mjs";
+import { insertPath, readFixPages } from "../tracking/queries.mjs";
 import { billedUsage } from "./billing.mjs";
 import { checkAllowed, moveRide } from "./transitions.mjs";
 
@@ -21,7 +21,7 @@ function fareChanges(ride, usage, { now, ceiling }) {
 /** Meters a trip up to `endedAt`. It may route across gaps, so it runs before the ride is locked. */
 export async function meterRide({ db, router }, ride, endedAt) {
   checkAllowed(ride, "complete");
-  const trace = await meterTrace(await findFixes(db, ride.id, endedAt), { router });
+  const trace = await meterPages(readFixPages(db, ride.id, endedAt), { router });
   return { endedAt, usage: billedUsage(ride, trace, endedAt), path: trace.path };
 }
 

@@ -1,6 +1,8 @@
 import { findRowPerKey } from "../../db/batch.mjs";
 import { empty, sql } from "../../db/sql.mjs";
 
+const FIX_PAGE_SIZE = 2000;
+
 /**
  * Updates each driver's position and stores the fixes of started rides. A position is dated no later than
  * `now`. Rows are written in key order, so that concurrent batches cannot deadlock.
@@ -28,9 +30,18 @@ const fixList = sql`
   coalesce(json_agg(json_build_object(
     'lat', lat, 'lng', lng, 'accuracy', accuracy, 'at', round(extract(epoch from at) * 1000)) order by at), '[]')`;
 
-export const findFixes = async (db, rideId, until) =>
-  (await db.row(sql`select ${fixList} as fixes from ride_fixes where ride_id = ${rideId} and at <= ${until}`))
-    .fixes;
+/** Yields a ride's fixes up to `until` in time order. Pages keep a long trace from blocking the event loop. */
+export async function* readFixPages(db, rideId, until) {
+  let cursor = new Date(0);
+  while (cursor) {
+    const { fixes } = await db.row(sql`
+      select ${fixList} as fixes from (
+        select * from ride_fixes where ride_id = ${rideId} and at > ${cursor} and at <= ${until}
+        order by at limit ${FIX_PAGE_SIZE}) page`);
+    yield fixes;
+    cursor = fixes.length === FIX_PAGE_SIZE ? new Date(fixes.at(-1).at) : null;
+  }
+}
 
 /** With `liveJoins`, what `liveView` needs besides the ride's own columns. */
 export const liveColumns = sql`

@@ -127,7 +127,8 @@ describe("a poor trace", () => {
       path: [],
       goodFixes: 0,
       firstAt: null,
-      lastAt: null
+      lastAt: null,
+      longestGapSeconds: 0
     });
   });
 });

@@ -120,3 +120,19 @@ test("a hired driver comes without a vehicle and is billed for the time taken", 
   await driver.drive([mgRoad, kmSouth(10)], 150);
   expect((await driver.act(ride, "complete")).finalFare).toBe(400_00);
 });
+
+test("stops passed during a loss of signal count as reached when their fixes arrive", async () => {
+  const stops = [kmSouth(2), kmSouth(4), kmSouth(9)];
+  const { driver, poll } = await follow("started", { bookingType: "rental", stops });
+  await driver.drive([mgRoad, kmSouth(6)], 15);
+  expect((await poll()).placesReached).toBe(2);
+});
+
+test("a trace longer than one database page is billed in full", async () => {
+  const { driver, finish } = await follow("started", {
+    bookingType: "outstation",
+    destination: kmSouth(100)
+  });
+  for (const km of [0, 25, 50, 75, 100]) await driver.drive([kmSouth(km), kmSouth(km + 25)], 45);
+  expect(await finish()).toMatchObject({ metres: about(125_000), distanceSource: "gps" });
+});
