@@ -200,3 +200,19 @@ test("a flight gets its cab, and cancelling the flight asks about the cab", asyn
   await expect(page.getByText("Your cab is cancelled")).toBeVisible();
   expect((await rider.get(`/bookings/${cab.id}`)).status).toBe("cancelled");
 });
+
+test("a flight opens the hotel search for its destination and arrival date", async ({
+  openApp,
+  rider,
+  shot
+}) => {
+  const ticket = await bookTravel(rider, { date: "2027-01-20" });
+  const page = await openApp({ rider, path: `/travel/booking/${ticket.id}` });
+  await expect(page.getByText("Find a hotel in Delhi")).toBeVisible();
+  await shot("travel-find-hotel");
+  await press(page, /^Find a hotel in Delhi/);
+  await press(page, "Search hotels");
+
+  await expect(page.getByRole("heading", { name: "Hotels in Delhi" })).toBeVisible();
+  await expect(page.getByText("Wed 20 Jan · 1 night · 1 room · 1 guest")).toBeVisible();
+});

@@ -7,6 +7,7 @@ import { showError } from "@/services/toasts";
 import { AddCab } from "./add-cab";
 import { CabCard, CabQuestion, hasLeftoverCab } from "./cab-card";
 import { CancelBooking } from "./cancel-booking";
+import { FindHotelCard } from "./find-hotel-card";
 import { ItineraryCard } from "./itinerary-card";
 import { dotted, ValueLine } from "./lines";
 import { searchPath } from "./modes";
@@ -31,6 +32,7 @@ function Details({ booking }) {
         party={booking.passengers}
         rooms={rooms}
       />
+      <FindHotelCard booking={booking} />
       <Section title={t(mode === "hotel" ? "hotels:search.guests" : "search.passengers")}>
         <Card>
           {travellers.map(({ name, age, gender }, index) => (
