@@ -4,6 +4,7 @@ import { Tappable } from "./tappable";
 import { Text } from "./text";
 
 export function Segmented({ label, options, value, onChange, style }) {
+  const hasSelection = options.some((option) => option.value === value);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -17,7 +18,7 @@ export function Segmented({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={[styles.option, options.length === 2 && styles.half]}
           >
-            <View style={[styles.face, chosen && styles.chosen]}>
+            <View style={[styles.face, chosen && styles.chosen, !hasSelection && styles.outlined]}>
               <Text tone={chosen ? "text" : "soft"} bold={chosen} centred>
                 {option.label}
               </Text>
@@ -39,5 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radii.control - 2
   },
+  // Without a highlighted option, the outline is the only sign that the options are buttons.
+  outlined: { borderWidth: 1, borderColor: colors.outline },
   chosen: { backgroundColor: tint(colors.cyan, 0.18) }
 });

@@ -6,6 +6,7 @@ import SatelliteDish from "lucide-react-native/icons/satellite-dish";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge, Banner, Button, FareTable, Screen, Text } from "@/components";
+import { useSmallScreen } from "@/hooks/use-small-screen";
 import { Payment } from "./payment";
 import { TripRecord } from "./trip-record";
 
@@ -31,6 +32,9 @@ export function ReceiptScreen({ ride }) {
   const { id, paidAt, paymentMethod, rating, final } = ride;
   const name = firstName(ride.driver.name);
   const waiting = !paidAt && paymentMethod;
+  const payment = !paidAt && <Payment ride={ride} name={name} />;
+  // On a short screen the fare table would push the QR code out of the viewport.
+  const showPaymentFirst = useSmallScreen().short;
 
   const footer = (waiting || !rating) && (
     <>
@@ -56,11 +60,12 @@ export function ReceiptScreen({ ride }) {
       contentStyle={styles.content}
     >
       <Total ride={ride} />
+      {showPaymentFirst && payment}
       <FareTable lines={describeRideFare(t, ride)} total={ride.finalFare} estimated={ride.estimateFare} />
       {final.distanceSource !== "gps" && (
         <Banner tone="warning" icon={SatelliteDish} text={t(`ride:distanceSource.${final.distanceSource}`)} />
       )}
-      {!paidAt && <Payment ride={ride} name={name} />}
+      {!showPaymentFirst && payment}
       <TripRecord ride={ride} />
     </Screen>
   );
