@@ -6,7 +6,7 @@ export const staffApi = (http) => ({
   me: () => http.get("/staff/me"),
   figures: () => http.get("/staff/figures"),
 
-  /** For admins, as are the two below. An entry's `details` may hold a `name`, and values `from` and `to`. */
+  /** For admins, as are the two below. An entry has a `subjectLabel`; its `details` may hold `name`, `from` and `to`. */
   audit: (cursor) => http.get("/staff/audit", { params: { cursor } }),
   members: () => http.get("/staff/members"),
   removeMember: (id) => http.delete(`/staff/members/${id}`)

@@ -75,6 +75,14 @@ test("an emergency arrives by polling when the socket is unavailable", async ({
   await desk.expectText("No position has come in");
 });
 
+test("the desk warns when it cannot fetch emergencies", async ({ backend, context, openDesk }) => {
+  await context.route("**/api/staff/emergencies", (route) => route.abort());
+
+  const desk = await openDesk(await newStaff(backend, "support"), "/tickets");
+
+  await desk.expectText("New emergencies can't reach this desk");
+});
+
 test("an unanswered ride-watch question is announced on any page", async ({ backend, openDesk, rider }) => {
   const { ride, driver } = await takeRide(backend, rider, { until: "started" });
   await driver.drive([mgRoad, kmSouth(2)], 5);

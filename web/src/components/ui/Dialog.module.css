@@ -26,6 +26,22 @@
   margin: 0 -12px 12px 0;
 }
 
+/* A drawer is long, so its title and close button stay in view. */
+.dialog[data-drawer] {
+  padding-top: 0;
+  background: var(--panel);
+  scroll-padding-top: 88px;
+}
+
+.dialog[data-drawer] > .head {
+  position: sticky;
+  z-index: 1;
+  top: 0;
+  margin: 0 -12px 4px;
+  padding: 16px 0 8px 12px;
+  background: var(--panel);
+}
+
 .head h2 {
   font-size: var(--text-heading);
   line-height: 1.3;

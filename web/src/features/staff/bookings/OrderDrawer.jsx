@@ -1,4 +1,5 @@
 import { formatMoney } from "@payana/common/money.js";
+import { Copy } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Dialog } from "../../../components/ui/Dialog.jsx";
 import { useServiceTime } from "../../../hooks/useService.js";
@@ -43,7 +44,11 @@ export function OrderDrawer({ order, onClose }) {
           partner={order.partnerName}
           waitingFor={waitingFor && t(`order.waitingFor.${waitingFor}`)}
         />
-        <small className="muted">{t("order.knownAs", { id })}</small>
+        <InstantAction
+          icon={Copy}
+          i18nKey="deskRides:order.copyId"
+          onExecute={() => navigator.clipboard.writeText(id)}
+        />
       </DrawerSection>
       <Timeline steps={steps} />
     </Dialog>

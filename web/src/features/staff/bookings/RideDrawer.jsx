@@ -25,7 +25,6 @@ function Route({ ride }) {
       <PositionMap trip={ride} position={ride.position} />
       <Itinerary ride={ride} />
       <DescriptionList
-        pickup={clock.dateTime(ride.startAt)}
         returns={returnAt && clock.dateTime(returnAt)}
         due={ride.status === "started" && clock.dateTime(ride.expectedEndAt)}
         people={ride.kind === "taxi" && ride.partySize}
@@ -40,6 +39,7 @@ function Route({ ride }) {
 
 function Ride({ ride }) {
   const { t } = useTranslation("deskRides");
+  const clock = useServiceTime();
   const { rider, driver, stuck } = ride;
   const steps = ride.timeline.map(({ action, by, at }) => ({
     at,
@@ -52,12 +52,13 @@ function Ride({ ride }) {
         <strong>{`${t(`ride:kind.${ride.kind}`)} · ${rideKindLine(t, ride)}`}</strong>
         <StatusBadge booking={ride} />
       </div>
+      <DescriptionList pickup={clock.dateTime(ride.startAt)} from={ride.pickup?.label} />
       {stuck && (
         <Notice tone="warning">{t(`stuck.${stuck}.text`, { minutes: stuckAfterMinutes[stuck] })}</Notice>
       )}
+      {ride.actions.includes("accept") && <Candidates ride={ride} />}
       <RideActions ride={ride} />
       {rider ? <RiderSection rider={rider} /> : <Notice>{t("ride.erased")}</Notice>}
-      {ride.actions.includes("accept") && <Candidates ride={ride} />}
       {driver && <DriverSection driver={driver} />}
       {ride.pickup && <Route ride={ride} />}
       <Receipt ride={ride} />

@@ -1,4 +1,4 @@
-import { CircleCheck } from "lucide-react";
+import { ChevronRight, CircleCheck } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../components/ui/EmptyState.jsx";
 import { QueryState, ShowMore } from "../../../components/ui/QueryState.jsx";
@@ -6,7 +6,7 @@ import styles from "./Table.module.css";
 
 /** Cell content with an optional secondary line, `note`. */
 export const CellText = ({ note, children }) => (
-  <span className={styles.lines}>
+  <span className={styles.cellText}>
     <span>{children}</span>
     {note && <small className="muted">{note}</small>}
   </span>
@@ -40,7 +40,7 @@ export function Table({ columns, rows, emptyKey, emptyIcon = CircleCheck, onOpen
                 {getHeading(name)}
               </th>
             ))}
-            {renderActions && <td />}
+            {(renderActions || onOpen) && <td />}
           </tr>
         </thead>
         <tbody>
@@ -61,6 +61,11 @@ export function Table({ columns, rows, emptyKey, emptyIcon = CircleCheck, onOpen
                 </td>
               ))}
               {renderActions && <td className={styles.actions}>{renderActions(row)}</td>}
+              {onOpen && (
+                <td className={styles.chevron}>
+                  <ChevronRight size={18} />
+                </td>
+              )}
             </tr>
           ))}
         </tbody>

@@ -54,21 +54,27 @@
   outline-offset: -3px;
 }
 
-.lines {
+.table td.chevron {
+  width: 32px;
+  padding: 0;
+  color: var(--muted);
+}
+
+.cellText {
   display: grid;
-  max-width: 24em;
+  max-width: 20em;
   justify-items: start;
   overflow-wrap: anywhere;
 }
 
-.lines > * {
+.cellText > * {
   display: -webkit-box;
   overflow: hidden;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
 }
 
-.lines small {
+.cellText small {
   font-weight: 400;
 }
 
@@ -97,10 +103,10 @@
   }
 
   .table tbody tr {
-    display: grid;
+    display: flex;
+    flex-wrap: wrap;
     gap: 8px 12px;
     padding: 16px;
-    grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
   }
 
   .table tbody tr:first-child {
@@ -108,13 +114,26 @@
   }
 
   .table :is(th, td) {
+    min-width: min(140px, 50% - 6px);
     padding: 0;
   }
 
   .table th,
   .table td.actions {
-    grid-column: 1 / -1;
+    width: 100%;
     text-align: left;
+  }
+
+  .table td.chevron {
+    position: absolute;
+    top: 18px;
+    right: 0;
+    min-width: 0;
+    pointer-events: none;
+  }
+
+  .rowButton {
+    padding-right: 16px;
   }
 
   .table [data-heading]::before {

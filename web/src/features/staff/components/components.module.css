@@ -52,7 +52,7 @@
 
 .map {
   position: relative;
-  height: 220px;
+  height: clamp(220px, 38dvh, 360px);
   overflow: hidden;
   border: var(--edge);
   border-radius: var(--radius-card);

@@ -10,7 +10,7 @@ const getAlertKey = ({ id, waitingSince }) => `${id} ${waitingSince}`;
 
 /** Opens each unacknowledged emergency once, one at a time, and plays the siren until none remains. */
 export function Alarm() {
-  const { data: emergencies = [] } = useQuery(queueQueries.emergencies);
+  const { data: emergencies = [], isError } = useQuery(queueQueries.emergencies);
   const [seenKeys, setSeenKeys] = useState([]);
   const [openKeys, setOpenKeys] = useState([]);
   const pendingKeys = emergencies.filter(({ acknowledgedAt }) => !acknowledgedAt).map(getAlertKey);
@@ -29,7 +29,11 @@ export function Alarm() {
 
   return (
     <>
-      <AlarmBanners isMuted={isMuted} onOpenEmergency={() => openAlert(pendingKeys[0])} />
+      <AlarmBanners
+        isMuted={isMuted}
+        hasFetchError={isError}
+        onOpenEmergency={() => openAlert(pendingKeys[0])}
+      />
       {emergencies
         .filter((emergency) => openKeys.includes(getAlertKey(emergency)))
         .map((emergency) => (

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { ShieldAlert, Siren, VolumeX } from "lucide-react";
+import { CloudOff, ShieldAlert, Siren, VolumeX } from "lucide-react";
 import { useTranslation } from "react-i18next";
 import { Link } from "wouter";
 import { PageTitle } from "../../../components/layout/Page.jsx";
@@ -42,7 +42,7 @@ function Banner({ tone, icon, message, ...buttonProps }) {
 }
 
 /** Announces unacknowledged emergencies and unanswered ride-watch questions on every page. */
-export function AlarmBanners({ isMuted, onOpenEmergency }) {
+export function AlarmBanners({ isMuted, hasFetchError, onOpenEmergency }) {
   const { t } = useTranslation("deskSupport");
   const { emergencyMessage, questionMessage, firstQuestionId } = useAlarmMessages();
   return (
@@ -58,6 +58,11 @@ export function AlarmBanners({ isMuted, onOpenEmergency }) {
           as={Link}
           href={`/emergencies?question=${firstQuestionId}`}
         />
+      )}
+      {hasFetchError && (
+        <Notice tone="danger" icon={CloudOff}>
+          {t("alarm.unavailable")}
+        </Notice>
       )}
       {isMuted && (
         <Notice tone="warning" icon={VolumeX}>

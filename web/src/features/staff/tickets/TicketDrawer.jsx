@@ -57,9 +57,9 @@ export function TicketDrawer({ id, onClose }) {
             </div>
             <RiderSection rider={ticket.rider} />
             <Thread ticket={ticket} />
-            {ticket.driver && <DriverSection driver={ticket.driver} />}
             <TripSection trip={ticket.trip} bookingId={ticket.bookingId} />
             {type === "fareQuestion" && <FareQuestionDetails rideId={ticket.bookingId} />}
+            {ticket.driver && <DriverSection driver={ticket.driver} />}
           </>
         )}
       </QueryState>
