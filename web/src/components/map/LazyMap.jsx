@@ -8,6 +8,9 @@ import styles from "./LazyMap.module.css";
 
 const TripMap = lazyNamed("TripMap", () => import("./TripMap.jsx"));
 
+// Keeps markers from being framed under the zoom buttons.
+const zoomControlPadding = { right: 32 };
+
 /** A `TripMap` that is fetched only once the page around it has been drawn. It takes a `polyline` or a `path`. */
 export function LazyMap({ polyline, ...props }) {
   const { t } = useTranslation("ui");
@@ -24,6 +27,7 @@ export function LazyMap({ polyline, ...props }) {
               apiUrl={apiUrl}
               label={t("map.label")}
               zoomLabels={{ in: t("map.zoomIn"), out: t("map.zoomOut") }}
+              padding={zoomControlPadding}
               path={path}
               {...props}
             />

@@ -1,7 +1,8 @@
 import "leaflet/dist/leaflet.css";
 import "./map.css";
 import { colors, mapColors } from "@payana/common/palette.js";
-import { AttributionControl, MapContainer, Polyline, useMapEvents, ZoomControl } from "react-leaflet";
+import { useEffect } from "react";
+import { AttributionControl, MapContainer, Polyline, useMap, useMapEvents, ZoomControl } from "react-leaflet";
 import { Framing } from "./Framing.jsx";
 import { MovingMarker, PlaceMarker } from "./Markers.jsx";
 import { StreetTiles } from "./StreetTiles.jsx";
@@ -22,6 +23,16 @@ const theme = {
 
 const glow = { color: mapColors.route, weight: 12, opacity: 0.16 };
 const line = { color: mapColors.route, weight: 4 };
+
+/** Labels Leaflet's container, the element that takes keyboard focus. MapContainer forwards no ARIA props. */
+function MapLabel({ label }) {
+  const container = useMap().getContainer();
+  useEffect(() => {
+    container.setAttribute("role", "group");
+    container.setAttribute("aria-label", label);
+  }, [container, label]);
+  return null;
+}
 
 function Gestures({ onMoved, onPick }) {
   const map = useMapEvents({
@@ -55,12 +66,7 @@ export function TripMap({
   const moving = car ?? (centre ? null : person);
 
   return (
-    <div
-      className="trip-map"
-      style={{ ...theme, "--map-covered": `${padding?.bottom ?? 0}px` }}
-      role="group"
-      aria-label={label}
-    >
+    <div className="trip-map" style={{ ...theme, "--map-covered": `${padding?.bottom ?? 0}px` }}>
       <MapContainer
         center={centre ?? moving ?? fixed[0]}
         zoom={zoom}
@@ -69,6 +75,7 @@ export function TripMap({
         zoomControl={false}
         attributionControl={false}
       >
+        <MapLabel label={label} />
         <StreetTiles apiUrl={apiUrl} />
         <AttributionControl prefix={false} />
         {zoomLabels && (

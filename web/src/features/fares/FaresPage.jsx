@@ -38,7 +38,7 @@ function PackageRates({ rules, packages }) {
     packages.find((offer) => offer.vehicleClass === vehicleClass && offer.rentalPackage === name).price;
   return (
     <FigureTable
-      columns={Object.values(rentalPackages).map((size) => t("ride:rentalPackage", size))}
+      columns={Object.values(rentalPackages).map((size) => t("packageHeading", size))}
       rows={rules.map(({ vehicleClass, perKm }) => ({
         name: t(`ride:vehicleClass.${vehicleClass}`),
         note: t("extraKm", { rate: formatMoney(perKm) }),
