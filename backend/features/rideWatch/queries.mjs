@@ -26,7 +26,7 @@ export const findFixesSince = (db, rideId, since) =>
 export const findLastFixes = async (db, rideId, count) =>
   (
     await db.rows(
-      sql`select lat, lng from ride_fixes where ride_id = ${rideId} order by at desc limit ${count}`
+      sql`select lat, lng, accuracy from ride_fixes where ride_id = ${rideId} order by at desc limit ${count}`
     )
   ).reverse();
 

@@ -16,7 +16,8 @@ export const usualStand = {
 export const isWatched = ({ kind, bookingType }) => kind === "taxi" && bookingType === "city";
 
 export const isFarFrom = (path, fixes) =>
-  fixes.length >= RUN && fixes.slice(-RUN).every((fix) => locateOnPath(path, fix).offMetres > FAR_METRES);
+  fixes.length >= RUN &&
+  fixes.slice(-RUN).every((fix) => locateOnPath(path, fix).offMetres > FAR_METRES + (fix.accuracy ?? 0));
 
 function middleOf(fixes) {
   const median = (axis) => fixes.map((fix) => fix[axis]).sort((a, b) => a - b)[Math.floor(fixes.length / 2)];

@@ -1,4 +1,4 @@
-import { MINUTE } from "@payana/common/durations.js";
+import { before, MINUTE } from "@payana/common/durations.js";
 import { movedBy } from "@payana/common/geo.js";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -104,4 +104,17 @@ test("one GPS spike neither raises a sign nor hides a standstill", () => {
       expect(standsTooLong(ends, spiked(standing), { night: false })).toBe(true);
     })
   );
+});
+
+test("fixes whose accuracy radius covers the destination raise no question", async () => {
+  const rider = await newRiderWithContact(backend);
+  const { driver, ride } = await takeRide(backend, rider, { until: "started" });
+  await backend.advance(25 * MINUTE);
+  const points = [2, 1, 0].map((minutes) => ({
+    ...kmSouth(8.5),
+    accuracy: 2000,
+    at: before(backend.clock.now(), minutes * MINUTE)
+  }));
+  await driver.act(ride, "complete", { points });
+  expect(await rider.get("/me/ride-watch")).toEqual({ question: null });
 });
