@@ -19,7 +19,12 @@ export async function viewShared({ clock, db }, token) {
     now,
     sos,
     riderName: link.name && firstName(link.name),
-    trip: ride && { ...ride, vehicle: ride.driver?.vehicle ?? null },
+    trip: ride && {
+      ...ride,
+      vehicle: ride.driver?.vehicle ?? null,
+      // The route starts at the driver's position, and the rider is no longer in the car.
+      ...(ride.reportedEndedAt && { polyline: null, etaSeconds: null })
+    },
     position: bestPosition({ ride, phone: link.position }, now)
   };
 }

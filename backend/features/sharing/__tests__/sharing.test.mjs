@@ -46,3 +46,14 @@ test("a link outlives a change of driver, and ends for good when stopped or canc
   await rider.post(`/bookings/${ride.id}/cancel`);
   expect(await followLink(backend, second.url)).toEqual({ ended: true });
 });
+
+test("a link omits the driver's route after the rider reports the trip as ended", async () => {
+  const rider = await newRider(backend);
+  const { ride } = await takeRide(backend, rider, { until: "started" });
+  const { url } = await rider.post(`/bookings/${ride.id}/share`);
+  await rider.post(`/bookings/${ride.id}/ended`);
+  expect(await followLink(backend, url)).toMatchObject({
+    position: null,
+    trip: { polyline: null, etaSeconds: null }
+  });
+});
