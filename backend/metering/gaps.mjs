@@ -24,13 +24,14 @@ function wentStraight(before, from, to, after) {
 }
 
 function longestGaps(steps) {
-  const gaps = steps.flatMap(({ previous: from, fix: to }, index) => {
-    if (!from || secondsApart(from, to) <= GAP_SECONDS) return [];
+  const gaps = [];
+  steps.forEach(({ previous: from, fix: to }, index) => {
+    if (!from || secondsApart(from, to) <= GAP_SECONDS) return;
     const straight = metresBetween(from, to);
     const isPlain =
       straight < SURE_STRAIGHT_METRES &&
       wentStraight(steps[index - 1]?.previous, from, to, steps[index + 1]?.fix);
-    return straight <= GAP_METRES || isPlain ? [] : [{ index, from, to, straight }];
+    if (straight > GAP_METRES && !isPlain) gaps.push({ index, from, to, straight });
   });
   return gaps.sort((a, b) => b.straight - a.straight).slice(0, MOST_GAPS);
 }

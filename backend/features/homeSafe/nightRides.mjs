@@ -4,7 +4,7 @@ import { countFromEnd, expectCheckIn, textContactsAbout } from "./checkIns.mjs";
 import { findSettings } from "./queries.mjs";
 
 /** Whether any part of a trip falls at night. */
-export function isNightRide({ startedAt, expectedEndAt }, time) {
+function isNightRide({ startedAt, expectedEndAt }, time) {
   const passesMidnight = time.isoDate(startedAt) !== time.isoDate(expectedEndAt);
   return passesMidnight || [startedAt, expectedEndAt].some((moment) => isNight(time.time(moment)));
 }

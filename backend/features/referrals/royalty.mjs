@@ -5,7 +5,7 @@ import { credit, takeBack } from "./ledger.mjs";
 import { lockWallet } from "./ledgerQueries.mjs";
 import { findReferralOf, insertRoyaltyPhone, updateReferral } from "./queries.mjs";
 
-export const royaltyOn = (fare) => Math.floor((fare * ROYALTY_PERCENT) / 100);
+const royaltyOn = (fare) => Math.floor((fare * ROYALTY_PERCENT) / 100);
 
 /** Says whether the rider's phone had yet to earn anyone a royalty. From now on it has. */
 async function spendPhone({ secrets }, tx, userId) {

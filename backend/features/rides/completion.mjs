@@ -21,7 +21,7 @@ function fareChanges(ride, usage, { now, ceiling }) {
 /** Meters a trip up to `endedAt`. It may route across gaps, so it runs before the ride is locked. */
 export async function meterRide({ db, router }, ride, endedAt) {
   checkAllowed(ride, "complete");
-  const trace = await meterPages(readFixPages(db, ride.id, endedAt), { router });
+  const trace = await meterPages(readFixPages(db, ride, endedAt), { router });
   return { endedAt, usage: billedUsage(ride, trace, endedAt), path: trace.path };
 }
 

@@ -57,7 +57,7 @@ export const rideSummary = z.object({
   createdAt: moment
 });
 
-export const pricedRide = rideSummary.extend({
+const pricedRide = rideSummary.extend({
   estimate: fare,
   final: fare.extend({ distanceSource: z.enum(["gps", "partial", "estimate"]) }).nullable(),
   arrivedAt: moment.nullable(),

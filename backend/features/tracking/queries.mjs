@@ -1,7 +1,8 @@
+import { after, MINUTE } from "@payana/common/durations.js";
 import { findRowPerKey } from "../../db/batch.mjs";
 import { empty, sql } from "../../db/sql.mjs";
 
-const FIX_PAGE_SIZE = 2000;
+const FIX_PAGE_MS = 30 * MINUTE;
 
 /**
  * Updates each driver's position and stores the fixes of started rides. A position is dated no later than
@@ -30,16 +31,16 @@ const fixList = sql`
   coalesce(json_agg(json_build_object(
     'lat', lat, 'lng', lng, 'accuracy', accuracy, 'at', round(extract(epoch from at) * 1000)) order by at), '[]')`;
 
-/** Yields a ride's fixes up to `until` in time order. Pages keep a long trace from blocking the event loop. */
-export async function* readFixPages(db, rideId, until) {
-  let cursor = new Date(0);
-  while (cursor) {
+/**
+ * Yields a ride's fixes up to `until` in time order, in pages so that a long trace cannot block the event
+ * loop. A page is a time range: with `limit`, PostgreSQL may sort the rest of the trace for every page.
+ */
+export async function* readFixPages(db, { id, startedAt }, until) {
+  for (let from = startedAt; from <= until; from = after(from, FIX_PAGE_MS)) {
     const { fixes } = await db.row(sql`
-      select ${fixList} as fixes from (
-        select * from ride_fixes where ride_id = ${rideId} and at > ${cursor} and at <= ${until}
-        order by at limit ${FIX_PAGE_SIZE}) page`);
+      select ${fixList} as fixes from ride_fixes
+      where ride_id = ${id} and at >= ${from} and at < ${after(from, FIX_PAGE_MS)} and at <= ${until}`);
     yield fixes;
-    cursor = fixes.length === FIX_PAGE_SIZE ? new Date(fixes.at(-1).at) : null;
   }
 }
 
