@@ -2,6 +2,7 @@ import { createApp } from "./app.mjs";
 import { systemClock } from "./clock.mjs";
 import { runCommand } from "./command.mjs";
 import { readConfig } from "./config.mjs";
+import { verifyDataKey } from "./db/dataKey.mjs";
 import { migrate } from "./db/migrate.mjs";
 import { openRouter } from "./features/routing/router.mjs";
 import { createGateways } from "./gateways/index.mjs";
@@ -10,6 +11,7 @@ import { stopOnSignals } from "./shutdown.mjs";
 await runCommand(async () => {
   const config = readConfig(process.env);
   await migrate(config.databaseUrl);
+  await verifyDataKey(config);
   const app = await createApp({ config, clock: systemClock, gateways: createGateways(config), openRouter });
   await app.listen();
   app.startBackground();

@@ -5,7 +5,7 @@ import { newRider } from "../support/riders.mjs";
 import { bookRide } from "../support/rides.mjs";
 import { waitUntil, useCluster } from "./support/cluster.mjs";
 import { openSocket } from "./support/sockets.mjs";
-import { waitForMessage, shortTrip, runUnderTraffic } from "./support/traffic.mjs";
+import { waitForMessage, shortTrip, createTraffic } from "./support/traffic.mjs";
 
 const cluster = useCluster([{ DATABASE_TIMEOUT_MS: "1500" }]);
 
@@ -33,11 +33,13 @@ test.each(["disconnect", "blackhole"])(
     const ride = await bookRide(rider, shortTrip);
     const { changes } = await openSocket(cluster.servers[0], { token: rider.token });
 
-    await runUnderTraffic(cluster, async () => {
+    const traffic = await createTraffic(cluster);
+    await traffic.runDuring(async () => {
       await failDatabaseOnOtp(fault);
       await Promise.all(["/health", "/me"].map((path) => expectUnavailable(path, rider)));
       cluster.relays.database.restore();
     });
+    await traffic.verify();
 
     changes.length = 0;
     const now = new Date();
@@ -63,6 +65,13 @@ test("a ride is not left locked by a connection that went silent in mid-transact
   });
 
   expect(await cancelling).toMatchObject({ status: "cancelled" });
+});
+
+test("a process with another DATA_KEY refuses to start", async () => {
+  const [server] = cluster.servers;
+  await server.stop();
+  await expect(server.start({ DATA_KEY: "ab".repeat(32) })).rejects.toThrow("The server ended");
+  await waitUntil(() => expect(cluster.logLines.at(-1)).toMatch(/^DATA_KEY is not/));
 });
 
 test("a process that starts without its database says so and ends", async () => {

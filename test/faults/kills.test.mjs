@@ -8,25 +8,37 @@ import { quoteFor } from "../support/rides.mjs";
 import { actsThen, bookOffer, faults } from "../support/travel.mjs";
 import { useCluster, waitUntil } from "./support/cluster.mjs";
 import { createRandom } from "./support/random.mjs";
-import { findFlight, waitForMessage, shortTrip, runUnderTraffic } from "./support/traffic.mjs";
+import { findFlight, waitForMessage, shortTrip, createTraffic } from "./support/traffic.mjs";
 
 const KILLS = Number(process.env.KILLS ?? 2);
+// About one scenario of each concurrent rider, so that a kill can land on any step.
+const MAX_REQUESTS_BEFORE_KILL = 70;
 
 const cluster = useCluster([{}, {}]);
+
+/** Each request logs one line. Counting them makes the kill point independent of the machine's speed. */
+async function waitForRequests(count) {
+  const targetLineCount = cluster.logLines.length + count;
+  while (cluster.logLines.length < targetLineCount) await sleep(2);
+}
 
 test(
   `${KILLS} kills under traffic lose and double nothing`,
   { timeout: (KILLS + 1) * MINUTE },
   async ({ annotate }) => {
     const random = createRandom();
-    const riderCount = await runUnderTraffic(cluster, async () => {
-      for (let kill = 0; kill < KILLS; kill++) {
-        const server = cluster.servers[kill % 2];
-        await sleep(random() * 1000);
+    const traffic = await createTraffic(cluster);
+    for (let index = 0; index < KILLS; index++) {
+      const server = cluster.servers[index % 2];
+      let restart;
+      await traffic.runDuring(async () => {
+        await waitForRequests(random() * MAX_REQUESTS_BEFORE_KILL);
         await server.stop("SIGKILL");
-        await server.start();
-      }
-    });
+        restart = server.start();
+      });
+      await restart;
+    }
+    const riderCount = await traffic.verify();
 
     // Delivery is at-least-once: a process killed just after a gateway accepts a message causes a resend.
     const messages = cluster.inbox.messages.map(({ to, text }) => to + text);

@@ -64,6 +64,7 @@ export function useCluster(processSettings) {
       SMTP_URL: relays.mail.url,
       TRAVEL_DEADLINE_MS: "2000",
       PUBLIC_URL: "https://payana.example",
+      TRUSTED_PROXIES: "127.0.0.1",
       PORT: "0"
     };
     const servers = processSettings.map((settings) =>

@@ -3,11 +3,14 @@ import { expect } from "vitest";
 import { sql } from "../../../backend/db/sql.mjs";
 import { times } from "../../support/caller.mjs";
 import { newDriver } from "../../support/drivers.mjs";
-import { newPhone, newRider } from "../../support/riders.mjs";
+import { newPhone } from "../../support/riders.mjs";
 import { bookRide, kmSouth, mgRoad, reread } from "../../support/rides.mjs";
 import { raiseSos } from "../../support/safety.mjs";
 import { bookOffer, findOffer } from "../../support/travel.mjs";
 import { waitUntil } from "./cluster.mjs";
+import { createRider } from "./sessions.mjs";
+
+const CONCURRENT_RIDERS = 3;
 
 export const shortTrip = { destination: kmSouth(3) };
 
@@ -34,7 +37,9 @@ const ignoreOnRetry = (code) => (error) => {
 
 async function signUp(cluster, profile) {
   const phone = newPhone();
-  await cluster.as().post("/auth/code", { phone }).catch(ignoreOnRetry("codeTooSoon"));
+  // From one address, a long run would reach the hourly limit on codes.
+  const headers = { "x-forwarded-for": `203.0.113.${Number(phone) % 256}` };
+  await cluster.as().post("/auth/code", { phone }, headers).catch(ignoreOnRetry("codeTooSoon"));
   const code = await waitForMessage(cluster, phone, /\d{6}/);
   const session = await cluster.as().post("/auth/verify", { phone, code }).catch(ignoreOnRetry("wrongCode"));
   // A code works once, so a rider whose answer was lost starts again.
@@ -98,26 +103,29 @@ async function expectStoredOnce(cluster, scenario) {
   await waitForMessage(cluster, scenario.contact.phone, /^SOS/);
 }
 
-/**
- * Keeps riders busy while `injectFault` runs. Then checks that nothing acknowledged is lost, that no record
- * is doubled and that no ride is stuck. Returns the rider count.
- */
-export async function runUnderTraffic(cluster, injectFault) {
-  const referrer = await newRider(cluster);
-  const earlierOrders = cluster.partners.orders.size;
+export async function createTraffic(cluster) {
+  const referrer = await createRider(cluster);
+  const initialOrderCount = cluster.partners.orders.size;
   const profile = { referredByCode: referrer.user.referralCode };
   const scenarios = [];
-  let isFinished = false;
 
-  const riders = times(3, async () => {
-    while (!isFinished) scenarios.push(await runRiderScenario(cluster, profile));
-  });
-  await Promise.all([...riders, injectFault().finally(() => (isFinished = true))]);
-
-  for (const scenario of scenarios) await expectStoredOnce(cluster, scenario);
-  const royalty = scenarios.reduce((sum, { finalFare }) => sum + finalFare / 20, 0);
-  expect(await referrer.get("/referrals")).toMatchObject({ balance: royalty });
-  expect(cluster.partners.orders.size - earlierOrders).toBe(scenarios.length);
-  await cluster.settle();
-  return scenarios.length;
+  return {
+    /** Repeats the rider scenario until `injectFault` returns, and lets the running ones finish. */
+    async runDuring(injectFault) {
+      let isFinished = false;
+      const riders = times(CONCURRENT_RIDERS, async () => {
+        while (!isFinished) scenarios.push(await runRiderScenario(cluster, profile));
+      });
+      await Promise.all([...riders, injectFault().finally(() => (isFinished = true))]);
+    },
+    /** Asserts that every acknowledged record is stored exactly once. Returns the rider count. */
+    async verify() {
+      for (const scenario of scenarios) await expectStoredOnce(cluster, scenario);
+      const royalty = scenarios.reduce((sum, { finalFare }) => sum + finalFare / 20, 0);
+      expect(await referrer.get("/referrals")).toMatchObject({ balance: royalty });
+      expect(cluster.partners.orders.size - initialOrderCount).toBe(scenarios.length);
+      await cluster.settle();
+      return scenarios.length;
+    }
+  };
 }

@@ -18,7 +18,15 @@ import { sql } from "../../../db/sql.mjs";
 
 // A new table fails this file until the rider's story puts a mark in it, or it is named here.
 const impersonalTables = {
-  "the service's own": ["fare_rules", "rental_packages", "promos", "holidays", "maps", "migrations"],
+  "the service's own": [
+    "fare_rules",
+    "rental_packages",
+    "promos",
+    "holidays",
+    "maps",
+    "migrations",
+    "data_key"
+  ],
   "staff and drivers": ["staff", "staff_sessions", "drivers", "driver_sessions"],
   "ids and figures": [
     "audit_log",
