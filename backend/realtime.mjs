@@ -1,6 +1,5 @@
 import { Server } from "socket.io";
 import { listen } from "./db/listen.mjs";
-import { sql } from "./db/sql.mjs";
 
 const CHANNEL = "changes";
 const STAFF_ROOM = "staff";
@@ -10,7 +9,7 @@ const roomsByRole = new Map([
 ]);
 
 // NOTIFY reaches every process, and only if the transaction commits.
-const publish = (tx, message) => tx.row(sql`select pg_notify(${CHANNEL}, ${JSON.stringify(message)})`);
+const publish = (tx, message) => tx.notify(CHANNEL, JSON.stringify(message));
 
 export const tellRider = (tx, userId, topic, id) => publish(tx, { room: userId, change: { topic, id } });
 export const tellStaff = (tx, topic, id) => publish(tx, { room: STAFF_ROOM, change: { topic, id } });

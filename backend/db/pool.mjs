@@ -41,6 +41,8 @@ export const connectionSettings = ({ databaseUrl, databaseTimeoutMs }) => ({
   lock_timeout: databaseTimeoutMs,
   // Otherwise a ride would stay locked by a process that has vanished.
   idle_in_transaction_session_timeout: databaseTimeoutMs,
+  // JIT compilation takes longer than any of our statements, and one high cost estimate triggers it.
+  options: "-c jit=off",
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000
 });
@@ -52,20 +54,26 @@ export function createPool({ size, log, ...config }) {
   return pool.on("error", noteLoss).on("connect", (client) => client.on("error", noteLoss));
 }
 
+const formatNotify = (channel, payload) =>
+  `notify ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`;
+
 /**
- * `rows` and `row` take a `sql` template and give camelCase rows. A transaction has the same two, and
- * takes a `timeoutMs` for statements that are slow by nature.
+ * `rows` and `row` take a `sql` template and give camelCase rows. `notify(channel, payload)` sends a NOTIFY.
+ * A transaction has the same three, and takes a `timeoutMs` for statements that are slow by nature.
  */
 export function openDatabase({ databaseUrl, databasePool, databaseTimeoutMs }, log) {
   const pool = createPool({ databaseUrl, databaseTimeoutMs, size: databasePool, log });
 
   async function transaction(work, { timeoutMs } = {}) {
     const client = await pool.connect().catch(rethrow);
+    // PostgreSQL delivers notifications only on commit, so they share its round trip.
+    const notifyStatements = [];
+    const notify = async (channel, payload) => void notifyStatements.push(formatNotify(channel, payload));
     let broken;
     try {
       await client.query("begin").catch(rethrow);
-      const result = await work(queriesOn(client, timeoutMs));
-      await client.query("commit").catch(rethrow);
+      const result = await work({ ...queriesOn(client, timeoutMs), notify });
+      await client.query([...notifyStatements, "commit"].join(";")).catch(rethrow);
       return result;
     } catch (error) {
       // Closing a connection rolls back too, without a second wait for an answer.
@@ -77,5 +85,12 @@ export function openDatabase({ databaseUrl, databasePool, databaseTimeoutMs }, l
     }
   }
 
-  return { ...queriesOn(pool), transaction, waiting: () => pool.waitingCount, close: () => pool.end() };
+  return {
+    ...queriesOn(pool),
+    transaction,
+    notify: async (channel, payload) =>
+      void (await pool.query(formatNotify(channel, payload)).catch(rethrow)),
+    waiting: () => pool.waitingCount,
+    close: () => pool.end()
+  };
 }

@@ -37,9 +37,11 @@ const option = z.object({
 });
 
 const result = (shape) =>
-  z
-    .object({ ...shape, startAt: momentInput, endAt: momentInput, options: z.array(option).min(1).max(20) })
-    .refine(({ startAt, endAt }) => startAt < endAt);
+  z.compile(
+    z
+      .object({ ...shape, startAt: momentInput, endAt: momentInput, options: z.array(option).min(1).max(20) })
+      .refine(({ startAt, endAt }) => startAt < endAt)
+  );
 
 const terminal = z.object({ code, name: line(100), city: line(60), lat: latitude, lng: longitude });
 

@@ -95,7 +95,8 @@ create table ride_progress (
   planned_polyline text,
   places_reached smallint not null default 0,
   eta_seconds int,
-  meter jsonb,
+  -- Rewritten for every fix and never queried, so json avoids the cost of converting to jsonb.
+  meter json,
   metered_until timestamptz,
   metres int not null default 0
 ) with (fillfactor = 50);

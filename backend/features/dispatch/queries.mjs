@@ -18,16 +18,20 @@ const WIDENS_EACH_SECOND = constant(100);
 // As in the driver_positions table.
 const CELLS_PER_DEGREE = constant(50);
 
-const pickupLat = sql`(ride.pickup -> 'lat')::float8`;
-const pickupLng = sql`(ride.pickup -> 'lng')::float8`;
-const lngDegree = sql`(${DEGREE} * cosd(${pickupLat}))`;
-const metresToPickup = sql`
-  (point(0, 0) <-> point((position.lng - ${pickupLng}) * ${lngDegree}, (position.lat - ${pickupLat}) * ${DEGREE}))`;
+const rideLat = sql`(ride.pickup -> 'lat')::float8`;
+const rideLng = sql`(ride.pickup -> 'lng')::float8`;
+const getMetresPerLngDegree = (lat) => sql`(${DEGREE} * cosd(${lat}))`;
+const getMetresTo = (lat, lng) => sql`
+  (point(0, 0) <-> point((position.lng - ${lng}) * ${getMetresPerLngDegree(lat)}, (position.lat - ${lat}) * ${DEGREE}))`;
+const metresToPickup = getMetresTo(rideLat, rideLng);
+
+// Hides the value from the planner, which would otherwise plan the statement again on every call.
+const toOpaqueTime = (time) => sql`(select ${time}::timestamptz)`;
 
 /** Whether `driver` may take `ride`. Half an hour lies between two of a driver's rides. */
 const isEligible = (now) => sql`
   not driver.suspended and not driver.suspended_by_staff
-  and driver.face_verified_at > ${faceCheckedSince(now)}
+  and driver.face_verified_at > ${toOpaqueTime(faceCheckedSince(now))}
   and coalesce(ride.vehicle_class, ride.transmission) = any(driver.serves)
   and driver.id <> all(ride.excluded_drivers)
   and not exists (
@@ -36,42 +40,50 @@ const isEligible = (now) => sql`
       and (other.status <> 'assigned' or other.start_at - interval '30 minutes' < greatest(ride.expected_end_at, ${now}))
       and ride.start_at - interval '30 minutes' < greatest(other.expected_end_at, ${now}))`;
 
-const isOnDuty = (now) => sql`position.at > ${before(now, ON_DUTY_FOR)}`;
+const isOnDuty = (now) => sql`position.at > ${toOpaqueTime(before(now, ON_DUTY_FOR))}`;
 
 const isInReach = sql`
   ${metresToPickup} <= case when ride.scheduled_at is null then ${REACH_NOW} else ${REACH_SCHEDULED} end`;
 
 const cell = (degrees) => sql`floor((${degrees}) * ${CELLS_PER_DEGREE})::int`;
 
-const hasDriverWithin = (metres, now) => sql`
-  exists (
-    select from generate_series(
-      ${cell(sql`${pickupLat} - ${metres} / ${DEGREE}`)}, ${cell(sql`${pickupLat} + ${metres} / ${DEGREE}`)}) band
-    cross join lateral (
-      select driver_id from driver_positions position
-      where lat_cell = band
-        and lng_cell between ${cell(sql`${pickupLng} - ${metres} / ${lngDegree}`)}
-          and ${cell(sql`${pickupLng} + ${metres} / ${lngDegree}`)}
-        and ${isOnDuty(now)} and ${metresToPickup} < ${metres}
-      offset 0) near
-    join drivers driver on driver.id = near.driver_id
-    where ${isEligible(now)})`;
+/** Whether an eligible driver is within `rivals_within` metres of `pickup_lat`, `pickup_lng`. */
+function hasNearerDriver(now) {
+  const [lat, lng, metres] = [sql`pickup_lat`, sql`pickup_lng`, sql`rivals_within`];
+  const latRadius = sql`${metres} / ${DEGREE}`;
+  const lngRadius = sql`${metres} / ${getMetresPerLngDegree(lat)}`;
+  // The scan stops at the first match, so it starts from the pickup's own row of cells.
+  return sql`
+    exists (
+      select from (
+        select generate_series(${cell(lat)}, ${cell(sql`${lat} + ${latRadius}`)}) as band
+        union all select generate_series(${cell(lat)} - 1, ${cell(sql`${lat} - ${latRadius}`)}, -1)) bands
+      cross join lateral (
+        select driver_id from driver_positions position
+        where lat_cell = band
+          and lng_cell between ${cell(sql`${lng} - ${lngRadius}`)} and ${cell(sql`${lng} + ${lngRadius}`)}
+          and ${isOnDuty(now)} and ${getMetresTo(lat, lng)} < ${metres}
+        offset 0) near
+      join drivers driver on driver.id = near.driver_id
+      where ${isEligible(now)})`;
+}
 
 export const findOffers = (db, driverId, now) =>
   db.rows(sql`
     select * from (
       select ride.*, round(${metresToPickup})::int as metres_to_pickup,
+        ${rideLat} as pickup_lat, ${rideLng} as pickup_lng,
         ${metresToPickup} - ${FIRST_CIRCLE}
           - ${WIDENS_EACH_SECOND} * date_part('epoch', ${now} - ride.searching_since) as rivals_within
       from drivers driver
       join driver_positions position on position.driver_id = driver.id
-      join rides ride on ride.status = 'searching' and point(${pickupLng}, ${pickupLat})
+      join rides ride on ride.status = 'searching' and point(${rideLng}, ${rideLat})
         <@ circle(point(position.lng, position.lat), ${REACH_SCHEDULED} / (1 + ${DEGREE} * cosd(position.lat)))
-      where driver.id = ${driverId} and ride.search_until > ${now}
+      where driver.id = ${driverId} and ride.search_until > ${toOpaqueTime(now)}
         and ${isOnDuty(now)} and ${isInReach} and ${isEligible(now)}
       order by ride.scheduled_at nulls first, metres_to_pickup
       offset 0) ride
-    where rivals_within <= 0 or not ${hasDriverWithin(sql`rivals_within`, now)}
+    where rivals_within <= 0 or not ${hasNearerDriver(now)}
     limit ${constant(limits.page)}`);
 
 export const findStanding = (db, { rideId, driverId }, now) =>

@@ -2,7 +2,7 @@ import { gunzipSync } from "node:zlib";
 import { VectorTile } from "@mapbox/vector-tile";
 import { MAX_TILE_ZOOM } from "@payana/common/mapStyle.js";
 import { mapColors } from "@payana/common/palette.js";
-import { cross, extent, mean, range } from "d3-array";
+import { cross, extent, mean, range, transpose } from "d3-array";
 import pLimit from "p-limit";
 import { PbfReader } from "pbf";
 import sharp from "sharp";
@@ -43,20 +43,16 @@ async function drawBaseMap({ world, left, top }, map) {
   const z = Math.min(MAX_TILE_ZOOM, Math.floor(Math.log2(world / TILE_PIXELS)));
   const size = world / 2 ** z;
   const across = (from, pixels) => range(Math.floor(from / size), (from + pixels) / size);
-  const tiles = await Promise.all(
-    cross(across(left, WIDTH), across(top, HEIGHT), async (x, y) => {
-      const packed = await readTile(map, { z, x, y });
-      const { layers } = new VectorTile(new PbfReader(gunzipSync(packed)));
-      return { layers, left: x * size - left, top: y * size - top, size };
-    })
-  );
   // From farther away, side streets are a haze that costs more to draw than all the rest.
-  const inPaintOrder = ["park", "water", ...(z === MAX_TILE_ZOOM ? ["street"] : []), "road", "highway"];
-  return cross(
-    inPaintOrder,
-    tiles,
-    (name, tile) => tile.layers[name] && drawLayer(tile.layers[name], tile)
-  ).join("");
+  const layerNames = ["park", "water", ...(z === MAX_TILE_ZOOM ? ["street"] : []), "road", "highway"];
+  const pathsByTile = [];
+  // One tile per event-loop turn, so that a receipt does not delay polls.
+  for (const [x, y] of cross(across(left, WIDTH), across(top, HEIGHT))) {
+    const { layers } = new VectorTile(new PbfReader(gunzipSync(await readTile(map, { z, x, y }))));
+    const placement = { left: x * size - left, top: y * size - top, size };
+    pathsByTile.push(layerNames.map((name) => layers[name] && drawLayer(layers[name], placement)));
+  }
+  return transpose(pathsByTile).flat().join("");
 }
 
 function drawPath({ world, left, top }, path) {

@@ -5,9 +5,15 @@ import { emptyMeter, feedMeter, meteredMetres } from "../../metering/meter.mjs";
 import { tellRider } from "../../realtime.mjs";
 import { Refusal } from "../../refusal.mjs";
 import { guide } from "./guidance.mjs";
-import { claimMovedRides, deleteProgress, insertProgress, saveProgress } from "./queries.mjs";
+import {
+  claimMovedRides,
+  deleteProgress,
+  insertProgress,
+  listMovedRideIds,
+  saveProgress
+} from "./queries.mjs";
 
-const BATCH = 100;
+const BATCH_SIZE = 100;
 
 const legOf = (ride) =>
   ride.driverId && isUnderWay(ride) && (ride.status === "started" ? "trip" : "approach");
@@ -36,9 +42,9 @@ async function workOut({ clock, log, router }, ride) {
   };
 }
 
-async function trackBatch(services, rideId) {
-  const rides = await claimMovedRides(services.db, { most: BATCH, rideId });
-  if (!rides.length) return 0;
+async function trackBatch(services, rideIds) {
+  const rides = await claimMovedRides(services.db, rideIds);
+  if (!rides.length) return;
   const figures = await Promise.all(rides.map((ride) => workOut(services, ride)));
 
   await services.db.transaction(async (tx) => {
@@ -52,13 +58,13 @@ async function trackBatch(services, rideId) {
     }
     await services.events.emit(tx, "rides.tracked", { rides: tracked });
   });
-  return rides.length;
 }
 
 export async function trackMovedRides(services) {
-  while ((await trackBatch(services)) === BATCH);
+  const rideIds = await listMovedRideIds(services.db);
+  while (rideIds.length) await trackBatch(services, rideIds.splice(0, BATCH_SIZE));
 }
 
 /** Gives a new leg its route without waiting for the next batch, which still serves if this fails. */
 export const trackRideNow = (services, rideId) =>
-  trackBatch(services, rideId).catch((err) => services.log.warn({ err }, "tracking a ride failed"));
+  trackBatch(services, [rideId]).catch((err) => services.log.warn({ err }, "tracking a ride failed"));

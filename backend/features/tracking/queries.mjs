@@ -1,6 +1,6 @@
 import { after, MINUTE } from "@payana/common/durations.js";
 import { findRowPerKey } from "../../db/batch.mjs";
-import { empty, sql } from "../../db/sql.mjs";
+import { sql } from "../../db/sql.mjs";
 
 const FIX_PAGE_MS = 30 * MINUTE;
 
@@ -69,18 +69,24 @@ export const deleteProgress = (tx, rideId) =>
 export const insertProgress = (tx, { id, version }) =>
   tx.row(sql`insert into ride_progress (ride_id, leg) values (${id}, ${version}) on conflict do nothing`);
 
-/** Takes up rides whose driver has reported since they were last looked at. No other process gets them. */
-export const claimMovedRides = (db, { most, rideId }) =>
+const movedRides = sql`
+  ride_progress progress
+  join rides on rides.id = ride_id
+  join driver_positions position on position.driver_id = rides.driver_id and position.at is distinct from fix_at`;
+
+/** Ids of the rides whose driver has reported a position since the ride was last claimed. */
+export const listMovedRideIds = async (db) =>
+  (await db.rows(sql`select id from ${movedRides} order by fix_at nulls first`)).map(({ id }) => id);
+
+/** Claims those of `rideIds` that no other process has claimed for their current position. */
+export const claimMovedRides = (db, rideIds) =>
   db.rows(sql`
     with moved as (
-      select rides.id, user_id, status, kind, booking_type, trip_way, pickup, stops, destination, started_at,
-        position.lat, position.lng, position.at
-      from ride_progress progress
-      join rides on rides.id = ride_id
-      join driver_positions position using (driver_id)
-      where position.at is distinct from fix_at ${rideId ? sql`and ride_id = ${rideId}` : empty}
-      order by fix_at nulls first limit ${most}
-      for no key update of progress skip locked)
+      select ride.* from json_array_elements_text(${JSON.stringify(rideIds)}) requested_id, lateral (
+        select rides.id, user_id, status, kind, booking_type, trip_way, pickup, stops, destination, started_at,
+          position.lat, position.lng, position.at
+        from ${movedRides} where ride_id = requested_id::uuid
+        for no key update of progress skip locked) ride)
     update ride_progress progress set fix_at = moved.at from moved where ride_id = moved.id
     returning moved.*, progress.*, (
       select ${fixList} from ride_fixes
@@ -93,7 +99,7 @@ export const saveProgress = (tx, figures) =>
       select fresh.* from ride_progress
       join json_to_recordset(${JSON.stringify(figures)}) as fresh(
         id uuid, leg int, "fixAt" timestamptz, route jsonb, "routedAt" timestamptz, "routeVersion" int,
-        "plannedPolyline" text, "placesReached" int, "etaSeconds" int, meter jsonb,
+        "plannedPolyline" text, "placesReached" int, "etaSeconds" int, meter json,
         "meteredUntil" timestamptz, metres int)
         on (id, fresh.leg, "fixAt") = (ride_id, ride_progress.leg, fix_at)
       for no key update of ride_progress skip locked)
