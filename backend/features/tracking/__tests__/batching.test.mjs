@@ -5,8 +5,9 @@ import { useBackend } from "../../../../test/support/backend.mjs";
 import { newRider } from "../../../../test/support/riders.mjs";
 import { kmSouth, takeRide } from "../../../../test/support/rides.mjs";
 import { createRiderAuthenticator } from "../../accounts/sessions.mjs";
+import { findFixesSince } from "../../rideWatch/queries.mjs";
 import { recordFixes } from "../fixes.mjs";
-import { findFixes, findLiveRides } from "../queries.mjs";
+import { findLiveRides } from "../queries.mjs";
 
 const backend = useBackend();
 
@@ -41,7 +42,7 @@ test("a report repeated within a batch is stored once", async () => {
   const trip = await startTrip();
   await backend.advance(MINUTE);
   await recordFixes(backend, [buildReport(trip, 1, 5), buildReport(trip, 1, 5), buildReport(trip, 2, 0)]);
-  expect(await findFixes(backend.db, trip.ride.id, backend.clock.now())).toMatchObject([
+  expect(await findFixesSince(backend.db, trip.ride.id, trip.ride.startedAt)).toMatchObject([
     kmSouth(1),
     kmSouth(2)
   ]);
