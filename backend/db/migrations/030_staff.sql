@@ -21,3 +21,4 @@ create table audit_log (
   at timestamptz not null
 );
 create index on audit_log (at, id);
+create index on audit_log (subject);

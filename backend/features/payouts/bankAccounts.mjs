@@ -43,6 +43,9 @@ export async function saveBankAccount(services, tx, userId, details) {
   return account;
 }
 
+/** An edit replaces the account's id, so the audit log identifies the account by its owner. */
+export const findAccountOwnerId = async (tx, id) => stillUnchecked(await findUnchecked(tx, id)).userId;
+
 export async function readAccountNumber({ secrets }, tx, id) {
   const { details } = stillUnchecked(await findUnchecked(tx, id));
   return { accountNumber: secrets.unseal(details).accountNumber };

@@ -1,5 +1,5 @@
 import { paymentInput, rejectionInput, verificationInput } from "@payana/common/referrals.js";
-import { rolesFor } from "@payana/common/staff.js";
+import { auditSubjectTypes, rolesFor } from "@payana/common/staff.js";
 import * as z from "zod";
 import { createOnce } from "../../http/idempotency.mjs";
 import { toPage } from "../../http/paging.mjs";
@@ -7,7 +7,7 @@ import { route } from "../../http/route.mjs";
 import { idParams } from "../../http/schemas.mjs";
 import { audit } from "../staff/audit.mjs";
 import { pageUnchecked } from "./bankAccountQueries.mjs";
-import { readAccountNumber, rejectAccount, verifyAccount } from "./bankAccounts.mjs";
+import { findAccountOwnerId, readAccountNumber, rejectAccount, verifyAccount } from "./bankAccounts.mjs";
 import { createBatch, readBatchFile } from "./batches.mjs";
 import {
   bankAccountView,
@@ -72,7 +72,9 @@ export function addStaffPayoutRoutes(api, services) {
   for (const [action, { path, summary, work, ...schemas }] of Object.entries(auditedActions)) {
     api.post(path, financeRoute(summary, { ...schemas, params: idParams }), ({ actor, params, body }) =>
       db.transaction(async (tx) => {
-        await audit(services, tx, actor, action, params.id);
+        const isAboutRider = auditSubjectTypes[action] === "rider";
+        const subject = isAboutRider ? await findAccountOwnerId(tx, params.id) : params.id;
+        await audit(services, tx, actor, action, subject);
         return work(services, tx, params.id, body);
       })
     );

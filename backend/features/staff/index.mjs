@@ -1,6 +1,6 @@
 import { hashToken } from "../../secrets.mjs";
 import { addAdminRoutes } from "./adminRoutes.mjs";
-import { deleteOldStaffSessions, findStaffSession } from "./queries.mjs";
+import { anonymizeAuditSubject, deleteOldStaffSessions, findStaffSession } from "./queries.mjs";
 import { addStaffRoutes } from "./routes.mjs";
 
 export const createFeature = (services) => ({
@@ -9,5 +9,5 @@ export const createFeature = (services) => ({
     addAdminRoutes(api, services);
   },
   authenticators: { staff: (token) => findStaffSession(services.db, hashToken(token), services.clock.now()) },
-  listeners: { "data.expiring": deleteOldStaffSessions }
+  listeners: { "account.erasing": anonymizeAuditSubject, "data.expiring": deleteOldStaffSessions }
 });

@@ -27,6 +27,9 @@ export const insertAuditEntry = (db, entry) => db.row(sql`insert into audit_log 
 export const listAuditEntries = (db, cursor) =>
   db.rows(sql`select * from audit_log where true ${pageClause("at", "id", { cursor })}`);
 
+export const anonymizeAuditSubject = (tx, { userId }) =>
+  tx.row(sql`update audit_log set subject = 'erased' where subject = ${userId}`);
+
 export const listSubjectLabels = (db, ids) =>
   db.rows(sql`
     select id, label from (
@@ -35,7 +38,7 @@ export const listSubjectLabels = (db, ids) =>
       union all select id, reference from withdrawals
       union all select id, name from drivers
       union all select id, number::text from payout_batches
-      union all select account.id, name from bank_accounts account join users on users.id = user_id
+      union all select id, name from users
       union all select booking.id, coalesce(reference, name)
         from travel_bookings booking join users on users.id = user_id
     ) subjects where id = any(${ids}::uuid[])`);

@@ -45,7 +45,7 @@ test("a bank account is read as typed, sealed at rest and masked", async () => {
   expect(await finance.post(`/staff/bank-accounts/${onDesk.id}/number`)).toEqual({
     accountNumber: "001234567890"
   });
-  expect(await auditOf(onDesk.id)).toEqual(["bankAccount.viewNumber"]);
+  expect(await auditOf(rider.user.id)).toEqual(["bankAccount.viewNumber"]);
 
   await expect(saveAccount(rider, { accountNumber: "12345678", bankCode: "HDFC1" })).rejects.toMatchObject({
     fields: { accountNumber: expect.stringContaining("9 to 18"), bankCode: expect.stringContaining("IFSC") }

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import rideTexts from "../../../../common/text/en/web/staff/deskRides.json";
 import serviceTexts from "../../../../common/text/en/web/staff/deskService.json";
 import { useBackend } from "../../../../test/support/backend.mjs";
-import { newEarner, payWithdrawal } from "../../../../test/support/royalties.mjs";
+import { bankDetails, newEarner, payWithdrawal } from "../../../../test/support/royalties.mjs";
 import { newStaff } from "../../../../test/support/staff.mjs";
 import { transitions } from "../../rides/transitions.mjs";
 import { audit } from "../audit.mjs";
@@ -37,4 +37,15 @@ test("audit entries carry a readable label of their subject", async () => {
     "payoutBatch.create": "1",
     "withdrawal.pay": reference
   });
+});
+
+test("a bank account entry still names the rider after the account is edited", async () => {
+  const admin = await newStaff(backend);
+  const rider = await newEarner(backend, admin);
+  await rider.put("/referrals/bank-account", { ...bankDetails, accountNumber: "999999999" });
+
+  const { entries } = await admin.get("/staff/audit");
+
+  const entry = entries.find(({ subject }) => subject === rider.user.id);
+  expect(entry).toMatchObject({ action: "bankAccount.verify", subjectLabel: "Asha Rao" });
 });
