@@ -90,6 +90,14 @@ test("Home polls the current ride when no socket event arrives", async () => {
   expect(screen.getByText(/Ravi/)).toBeOnTheScreen();
 });
 
+test("Home shows a ride that is scheduled within the next day", async () => {
+  const nextRide = { ...ride, scheduledAt: "2027-01-11T23:00:00Z" };
+  await renderApp("/", { answers: { "GET /bookings": { bookings: [nextRide], next: null } } });
+  await press(/Tue 12 Jan, 04:30/);
+
+  expect(screen).toHavePathname("/ride/ride");
+});
+
 test("trusted contacts stay in the persisted cache after 50 newer queries", async () => {
   await renderApp("/profile", { answers: { "GET /me/contacts": { contacts: [] } } });
   for (let index = 0; index < 50; index += 1) {

@@ -18,7 +18,7 @@ function GlidingCar({ Pin, car, label }) {
 export function MapCredit({ style }) {
   const { t } = useTranslation("app");
   return (
-    <Text variant="tiny" tone="muted" style={style}>
+    <Text variant="tiny" maxFontSizeMultiplier={1.2} tone="muted" style={style}>
       {t("map.credit")}
     </Text>
   );

@@ -18,7 +18,7 @@ export function ProgressBar({ label, steps, current }) {
       {steps.map((step, index) => (
         <View key={step} style={styles.step}>
           <View style={[styles.bar, index <= current && styles.reached]} />
-          <Text variant="tiny" tone={index <= current ? "text" : "muted"}>
+          <Text variant="tiny" maxFontSizeMultiplier={1.2} tone={index <= current ? "text" : "muted"}>
             {step}
           </Text>
         </View>

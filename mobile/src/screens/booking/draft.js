@@ -1,4 +1,5 @@
 import { emptyPlan } from "@payana/common/ridePlan.js";
+import { fitsParty } from "@payana/common/rides.js";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
@@ -33,8 +34,10 @@ export function startDraft(plan = {}) {
   changeDraft(Object.fromEntries(defaults.map(([name, usual]) => [name, plan[name] ?? usual])));
 }
 
-export function noteBooked({ kind, vehicleClass, transmission, riderCar }) {
-  habits.setState(kind === "taxi" ? { vehicleClass } : { transmission, riderCar: riderCar ?? "" });
+export function noteBooked({ kind, vehicleClass, partySize, transmission, riderCar }) {
+  if (kind === "driverHire") habits.setState({ transmission, riderCar: riderCar ?? "" });
+  // A class that a large party required is not a preference, and would raise the next ride's fare.
+  else if (fitsParty(DEFAULT_CLASS, partySize)) habits.setState({ vehicleClass });
   setHomePickup(null);
 }
 

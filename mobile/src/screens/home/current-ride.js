@@ -1,11 +1,13 @@
 import { ridesApi } from "@payana/common/api/rides.js";
-import { SECOND } from "@payana/common/durations.js";
+import { DAY, SECOND } from "@payana/common/durations.js";
 import { limits } from "@payana/common/limits.js";
 import { isUnderWay } from "@payana/common/rides.js";
 import { useQuery } from "@tanstack/react-query";
 import { router, useIsFocused, usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 import { seedRideCache } from "@/hooks/use-ride";
+import { useServiceTime } from "@/hooks/use-service";
+import { useBookings } from "@/screens/bookings/use-bookings";
 import { http } from "@/services/http";
 
 const rides = ridesApi(http);
@@ -23,6 +25,13 @@ export function useCurrentRide() {
     refetchInterval: ({ state }) => (isFocused && state.data?.booking ? limits.pollSeconds * SECOND : false)
   });
   return data?.booking;
+}
+
+/** The earliest scheduled ride that starts within a day, from the list that the shell already loads. */
+export function useNextScheduledRide() {
+  const now = useServiceTime().now();
+  const { items } = useBookings({ refetchOnMount: false }).upcoming;
+  return items.find(({ scheduledAt }) => scheduledAt && new Date(scheduledAt) - now < DAY);
 }
 
 export function openRide(ride) {

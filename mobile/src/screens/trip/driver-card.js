@@ -31,6 +31,7 @@ export function DriverCard({ ride }) {
   const [enlarged, setEnlarged] = useState(false);
   const { name, photoUrl, rating, faceVerifiedAt } = ride.driver;
   const photo = { name, photoUrl, label: t("driver.photo", { name }), tone: "success" };
+  const verifiedToday = time.isoDate(faceVerifiedAt) === time.isoDate(time.now());
   const faceCheck = (format, variant) =>
     faceVerifiedAt && (
       <Text variant={variant} tone="success">
@@ -53,7 +54,7 @@ export function DriverCard({ ride }) {
             {rating?.toFixed(1) ?? t("driver.unrated")}
           </Text>
         </Row>
-        {faceCheck(time.time, "tiny")}
+        {faceCheck(verifiedToday ? time.time : time.day, "tiny")}
       </View>
       <Vehicle ride={ride} />
 

@@ -7,6 +7,7 @@ import * as Location from "expo-location";
 import { router } from "expo-router";
 import { Linking, NativeModules, Platform } from "react-native";
 import { press, renderApp, settle, type } from "@/__tests__/support/render-app";
+import { noteBooked, startDraft, useDraft } from "../draft";
 
 jest.mock("expo-location", () => ({
   Accuracy: {},
@@ -132,4 +133,12 @@ test("a phone that wakes elsewhere does not offer the place where it went to sle
   expect(screen.getByLabelText("Pickup: Finding you…")).toBeOnTheScreen();
   await settle(5000);
   expect(await screen.findByLabelText("Pickup: Nexus Mall")).toBeOnTheScreen();
+});
+
+test("an SUV booked for a party of six does not become the default class", () => {
+  noteBooked({ kind: "taxi", vehicleClass: "prime", partySize: 1 });
+  noteBooked({ kind: "taxi", vehicleClass: "suv", partySize: 6 });
+  startDraft();
+
+  expect(useDraft.getState().vehicleClass).toBe("prime");
 });
