@@ -9,8 +9,14 @@ export function createJobs({ config, clock, db, log }) {
   const taskList = {};
   const cronItems = [];
   const fullKinds = new Set();
-  // Its own lines quote errors whole. Failures are logged here and by the runner.
-  const options = { taskList, logger: new Logger(() => () => {}), noHandleSignals: true };
+  const options = {
+    taskList,
+    // graphile-worker's log lines include whole error messages. Failures are logged here and by the runner.
+    logger: new Logger(() => () => {}),
+    noHandleSignals: true,
+    // Without batching, the query that records a job's result is neither awaited nor caught.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } }
+  };
   const runDuePool = createPool({ ...config, size: 2, log });
   let stopRunner;
 

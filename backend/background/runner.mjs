@@ -14,9 +14,6 @@ const SLOTS = 24;
 const CONNECTIONS = 5;
 const LOOK_EVERY = 3 * SECOND;
 
-// Unbatched, a failure to record a job's end is an unhandled rejection.
-const worker = { concurrentJobs: SLOTS, completeJobBatchDelay: 0, failJobBatchDelay: 0 };
-
 const takeLock = (shiftId, { databaseTimeoutMs }) => sql`
   select pg_advisory_lock(hashtextextended(${shiftId}, 0)),
          set_config('idle_session_timeout', ${LOOK_EVERY + databaseTimeoutMs}, false)`;
@@ -44,7 +41,7 @@ async function startWorkers({ forbiddenFlags, ...options }, shift, lock) {
   const runner = await run({
     ...options,
     events,
-    preset: { worker },
+    concurrency: SLOTS,
     forbiddenFlags: () => (locking ??= lock(id)).then(forbiddenFlags)
   });
   addAbortListener(shift.signal, () => Promise.allSettled([runner.stop()]).then(() => over.abort()));
