@@ -63,8 +63,9 @@ export function addHomeSafeRoutes(api, services) {
       gives: homeSafe
     }),
     onOwnRide(async (tx, ride) => {
-      if (ride.status !== "started" && !(await findCheckIn(tx, ride.id)))
-        throw new Refusal(409, `rides:${ride.status}Ride`);
+      const existingCheckIn = await findCheckIn(tx, ride.id);
+      if (ride.status !== "started" && !existingCheckIn) throw new Refusal(409, `rides:${ride.status}Ride`);
+      if (existingCheckIn?.alertedAt) throw new Refusal(409, "safety:alreadyAlerted");
       await checkHasContacts(tx, ride.userId);
       await expectCheckIn(services, tx, ride);
     })

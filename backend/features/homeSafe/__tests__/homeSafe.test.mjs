@@ -48,6 +48,13 @@ test("with a dead phone, contacts are alerted 15 minutes after the trip should h
   expect(await told()).toEqual([alert, expect.stringContaining("checked in as safe")]);
 });
 
+test("a deadline cannot be extended after contacts were alerted", async () => {
+  const { rider, url } = await tripAt("23:00", { checkInAtNight: true });
+  await backend.advance(40 * MINUTE);
+
+  await expect(rider.put(url)).rejects.toMatchObject({ status: 409, code: "alreadyAlerted" });
+});
+
 test("a trip that ends early counts from its end, and only the rider can ask for more time", async () => {
   const { rider, ride, driver, url, told } = await tripAt("23:00", { checkInAtNight: true });
   await backend.advance(5 * MINUTE);
