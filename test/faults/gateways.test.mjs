@@ -2,6 +2,7 @@
 import { MINUTE, SECOND } from "@payana/common/durations.js";
 import { limits } from "@payana/common/limits.js";
 import { afterAll, afterEach, expect, test } from "vitest";
+import { sql } from "../../backend/db/sql.mjs";
 import { startInbox } from "../../dev/inbox/inbox.mjs";
 import { useBackend } from "../support/backend.mjs";
 import { times } from "../support/caller.mjs";
@@ -44,6 +45,12 @@ async function requestCode(channel) {
   return address.phone ?? address.email;
 }
 
+/** graphile-worker records a failure after `settle` returns, and `advance` does not move a locked job. */
+const waitForUnlockedJobs = () =>
+  waitUntil(async () =>
+    expect(await backend.db.row(sql`select from graphile_worker.jobs where locked_at is not null`)).toBeNull()
+  );
+
 test.each([
   ["sms", "resets connections", resetConnection],
   ["sms", "sends garbage", sendGarbage],
@@ -62,6 +69,7 @@ test.each([
   relays[channel].intercept(handleConnection);
   const recipient = await requestCode(channel);
   await backend.settle();
+  await waitForUnlockedJobs();
   expect(inbox.to(recipient)).toEqual([]);
 
   relays[channel].restore();

@@ -13,7 +13,11 @@ import { shortTrip } from "./support/traffic.mjs";
 const SERVED = { status: 200, retryAfter: null };
 const SHED = { status: 503, retryAfter: "2", code: "busy" };
 
-const { backend, partners } = useTravelBackend({ demoMap: true, openRouter });
+const { backend, partners } = useTravelBackend({
+  demoMap: true,
+  openRouter,
+  settings: { TRAVEL_DEADLINE_MS: "30000" }
+});
 let rider, driver, ride;
 
 beforeAll(async () => {

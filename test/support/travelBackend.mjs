@@ -7,7 +7,10 @@ export function useTravelBackend(options) {
   const partners = {};
   const backend = useBackend(async () => {
     Object.assign(partners, await startPartners({ clock: { now: () => backend.clock.now() } }));
-    return { settings: { ...partners.settings, TRAVEL_DEADLINE_MS: "1500" }, ...options };
+    return {
+      ...options,
+      settings: { ...partners.settings, TRAVEL_DEADLINE_MS: "1500", ...options?.settings }
+    };
   });
   afterEach(() => partners.intercept());
   afterAll(() => partners.close());

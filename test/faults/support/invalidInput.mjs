@@ -1,16 +1,16 @@
 import { limits } from "@payana/common/limits.js";
 
+// Enough for a field whose schema admits only an id or a fixed set of values.
+const basicInvalidValues = [null, "a\0b", "constructor", "00000000-0000-4000-8000-000000000000"];
+
 const invalidValues = [
-  null,
+  ...basicInvalidValues,
   "",
-  "a\0b",
   "\ud800",
-  "constructor",
   "%_'\"\\{{x}}$t(x)",
   "9".repeat(3000),
   "0000-01-01",
   "9999-12-31T23:59:59Z",
-  "00000000-0000-4000-8000-000000000000",
   -1,
   1e-320,
   2 ** 40 * 100,
@@ -31,9 +31,11 @@ function* generateMutations(value) {
 
 /** Returns `{location, name, value}` for every mutation of every field, optional fields included. */
 export const listFieldMutations = ({ fields }, request) =>
-  fields.flatMap(({ location, name }) =>
-    Array.from(generateMutations(request[location][name]), (value) => ({ location, name, value }))
-  );
+  fields.flatMap(({ location, name, schema }) => {
+    const isConstrained = schema.format === "uuid" || schema.type === "boolean" || "enum" in schema;
+    const values = isConstrained ? basicInvalidValues : generateMutations(request[location][name]);
+    return Array.from(values, (value) => ({ location, name, value }));
+  });
 
 export const malformedBodies = [
   { rawBody: '{"truncated', expectedStatus: 400 },
