@@ -15,6 +15,25 @@ const zones = product.map((part) => ({
   from: ["dev", "test", "scripts", ...parts.filter((other) => other !== part)]
 }));
 
+// Not `globals.browser`: it hides an undefined `name` or `event`, and the import plugin serializes it per import.
+const domGlobalNames = [
+  "addEventListener",
+  "AudioContext",
+  "cancelAnimationFrame",
+  "document",
+  "GainNode",
+  "location",
+  "matchMedia",
+  "OscillatorNode",
+  "ProgressEvent",
+  "requestAnimationFrame",
+  "ResizeObserver",
+  "scrollTo",
+  "window",
+  "XMLHttpRequest"
+];
+const domGlobals = Object.fromEntries(domGlobalNames.map((name) => [name, "readonly"]));
+
 export default [
   { ignores: ["**/dist/", "**/.expo/", "var/", "test-results/", "mobile/android/", "mobile/ios/"] },
   js.configs.recommended,
@@ -56,16 +75,16 @@ export default [
     languageOptions: { globals: globals.node }
   },
   {
-    files: ["common/**"],
+    files: ["common/**", "mobile/**"],
     languageOptions: { globals: globals["shared-node-browser"] }
   },
   {
-    files: ["test/browser/**", "dev/**/public/**"],
-    languageOptions: { globals: globals.browser }
+    files: ["web/**", "dev/phone/**", "dev/**/public/**", "test/browser/**"],
+    languageOptions: { globals: { ...globals["shared-node-browser"], ...domGlobals } }
   },
   {
     files: ["{mobile,web,dev/phone}/**/*.{js,jsx}"],
-    languageOptions: { globals: { ...globals.browser, require: "readonly", process: "readonly" } },
+    languageOptions: { globals: { require: "readonly", process: "readonly" } },
     plugins: { react, "react-hooks": reactHooks },
     settings: { react: { version: "19.2" } },
     rules: {
