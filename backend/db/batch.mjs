@@ -1,10 +1,18 @@
 import DataLoader from "dataloader";
-import pTimeout from "p-timeout";
 import { sql } from "./sql.mjs";
 
 const MAX_BATCH_SIZE = 100;
 // Bounds the wait for the previous batch, so that one stalled connection does not block later requests.
 const MAX_WAIT_MS = 20;
+
+// p-timeout captures a stack trace per call, which is too costly on this path.
+function waitUntilSettled(promise, timeoutMs) {
+  let timer;
+  return new Promise((resolve) => {
+    timer = setTimeout(resolve, timeoutMs);
+    promise.then(resolve, resolve);
+  }).then(() => clearTimeout(timer));
+}
 
 /**
  * Merges concurrent calls into one statement, because a round trip costs more than an indexed row.
@@ -12,12 +20,12 @@ const MAX_WAIT_MS = 20;
  * Nothing is cached, and a statement always starts after the calls that it serves.
  */
 export function createBatcher(executeBatch) {
-  let previousBatch;
+  let previousBatch = Promise.resolve();
   const loader = new DataLoader((inputs) => (previousBatch = executeBatch(inputs)), {
     cache: false,
     maxBatchSize: MAX_BATCH_SIZE,
     async batchScheduleFn(dispatch) {
-      await pTimeout(Promise.allSettled([previousBatch]), { milliseconds: MAX_WAIT_MS, message: false });
+      await waitUntilSettled(previousBatch, MAX_WAIT_MS);
       setImmediate(dispatch);
     }
   });

@@ -19,8 +19,29 @@ function buildHelmetOptions({ corsOrigins, publicUrl }) {
   };
 }
 
-/** Builds the middleware once. @fastify/helmet parses its options again on every request. */
+/** An API response is never a document, and the headers for documents are larger than a poll's body. */
+const API_OVERRIDES = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] }
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false
+};
+
+/** Builds each middleware once. @fastify/helmet parses its options again on every request. */
 export function addSecurityHeaders(http, config) {
-  const setHeaders = helmet(buildHelmetOptions(config));
-  http.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, done));
+  const options = buildHelmetOptions(config);
+  const setPageHeaders = helmet(options);
+  const setApiHeaders = helmet({ ...options, ...API_OVERRIDES });
+  http.addHook("onRequest", (request, reply, done) => {
+    const setHeaders = request.url.startsWith("/api/") ? setApiHeaders : setPageHeaders;
+    setHeaders(request.raw, reply.raw, done);
+  });
 }

@@ -3,6 +3,7 @@
 import { before, MINUTE } from "@payana/common/durations.js";
 import { METRES_PER_DEGREE } from "@payana/common/geo.js";
 import { limits } from "@payana/common/limits.js";
+import { findRowPerKey } from "../../db/batch.mjs";
 import { raw, sql } from "../../db/sql.mjs";
 import { faceCheckedSince } from "../rides/assignedDriver.mjs";
 
@@ -68,9 +69,9 @@ function hasNearerDriver(now) {
       where ${isEligible(now)})`;
 }
 
-export const findOffers = (db, driverId, now) =>
+const findOfferDistances = (db, driverId, now) =>
   db.rows(sql`
-    select * from (
+    select id, metres_to_pickup from (
       select ride.*, round(${metresToPickup})::int as metres_to_pickup,
         ${rideLat} as pickup_lat, ${rideLng} as pickup_lng,
         ${metresToPickup} - ${FIRST_CIRCLE}
@@ -85,6 +86,20 @@ export const findOffers = (db, driverId, now) =>
       offset 0) ride
     where rivals_within <= 0 or not ${hasNearerDriver(now)}
     limit ${constant(limits.page)}`);
+
+/** Most calls find no offer, so the wide ride rows are read in a second statement. */
+export async function findOffers(db, driverId, now) {
+  const distances = await findOfferDistances(db, driverId, now);
+  if (!distances.length) return [];
+  const rides = await findRowPerKey(
+    db,
+    distances.map(({ id }) => id),
+    sql`select * from rides where id = batch.key::uuid`
+  );
+  return rides
+    .map((ride, index) => ({ ...ride, ...distances[index] }))
+    .filter(({ status }) => status === "searching");
+}
 
 export const findStanding = (db, { rideId, driverId }, now) =>
   db.row(sql`

@@ -1,5 +1,6 @@
 // Routes, ETAs and the running meter are worked out here in batches, so that neither a poll nor a
 // location write has to.
+import { before, SECOND } from "@payana/common/durations.js";
 import { isUnderWay } from "@payana/common/rides.js";
 import { emptyMeter, feedMeter, meteredMetres } from "../../metering/meter.mjs";
 import { tellRider } from "../../realtime.mjs";
@@ -14,6 +15,8 @@ import {
 } from "./queries.mjs";
 
 const BATCH_SIZE = 100;
+// The ETA is shown in minutes, so it need not follow every fix. The marker does not depend on this.
+const TRACKING_INTERVAL = 15 * SECOND;
 
 const legOf = (ride) =>
   ride.driverId && isUnderWay(ride) && (ride.status === "started" ? "trip" : "approach");
@@ -61,7 +64,7 @@ async function trackBatch(services, rideIds) {
 }
 
 export async function trackMovedRides(services) {
-  const rideIds = await listMovedRideIds(services.db);
+  const rideIds = await listMovedRideIds(services.db, before(services.clock.now(), TRACKING_INTERVAL));
   while (rideIds.length) await trackBatch(services, rideIds.splice(0, BATCH_SIZE));
 }
 

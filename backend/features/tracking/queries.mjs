@@ -74,9 +74,12 @@ const movedRides = sql`
   join rides on rides.id = ride_id
   join driver_positions position on position.driver_id = rides.driver_id and position.at is distinct from fix_at`;
 
-/** Ids of the rides whose driver has reported a position since the ride was last claimed. */
-export const listMovedRideIds = async (db) =>
-  (await db.rows(sql`select id from ${movedRides} order by fix_at nulls first`)).map(({ id }) => id);
+/** Ids of the rides that have a new position, and whose last tracked fix is no later than `trackedBefore`. */
+export async function listMovedRideIds(db, trackedBefore) {
+  const rides = await db.rows(sql`
+    select id from ${movedRides} where fix_at is null or fix_at <= ${trackedBefore} order by fix_at nulls first`);
+  return rides.map(({ id }) => id);
+}
 
 /** Claims those of `rideIds` that no other process has claimed for their current position. */
 export const claimMovedRides = (db, rideIds) =>

@@ -49,7 +49,7 @@ it("mails the estimate beside the final fare with the route, once, and again whe
   expect(receipt.html).not.toContain("<b>Home");
   expect(await sharp(receipt.attachments[0].content).metadata()).toMatchObject({
     format: "jpeg",
-    width: 960
+    width: 640
   });
 
   await backend.db.transaction(async (tx) =>

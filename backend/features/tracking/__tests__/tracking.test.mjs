@@ -31,6 +31,16 @@ test("the route and ETA lead to the pickup, and a fix's age counts from the fix"
   expect(await poll()).toMatchObject({ etaSeconds: 60, routeVersion: 1, location: { ageSeconds: 31 } });
 });
 
+test("the position follows every fix, and the ETA follows within 15 s", async () => {
+  const { driver, poll } = await follow("arriving");
+  await backend.advance(5 * SECOND);
+  await driver.report(kmSouth(0.9));
+  await backend.settle();
+  expect(await poll()).toMatchObject({ location: kmSouth(0.9), etaSeconds: 150 });
+  await backend.advance(10 * SECOND);
+  expect((await poll()).etaSeconds).toBe(135);
+});
+
 test("a trip's poll is under 1 kB and has the fare so far, and only a detour routes again", async () => {
   const { driver, poll, leadsTo } = await follow("started");
   await driver.drive([mgRoad, kmSouth(5)], 10);
