@@ -68,7 +68,7 @@ test("acceptance 4: a party of 6 in a Mini disables Confirm with a seats message
   // Were the booked quote used again, the server would answer with the first ride and not refuse.
   await button(page, "Back").click();
   await button(page, "Ride to Work").click();
-  await button(page, /^Confirm SUV · ₹/).click();
+  await button(page, /^Confirm Mini · ₹/).click();
   await expect(page.getByText("You already have a ride under way.")).toBeVisible();
   await button(page, "Open that ride").click();
   expect((await openedRide(page, rider)).id).toBe(ride.id);

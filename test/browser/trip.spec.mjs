@@ -171,7 +171,7 @@ test("a scheduled ride reads Driver pending, shows its fare's lines and can be c
   const ride = await bookRide(rider, { scheduledAt: after(backend.clock.now(), 16.5 * HOUR) });
   const page = await openApp({ rider, path: `/ride/${ride.id}` });
   await expect(page.getByText("Driver pending")).toBeVisible();
-  await expect(page.getByText("Tue 12 Jan, 04:30")).toBeVisible();
+  await expect(page.getByText("Tue 12 Jan, 04:30").filter({ visible: true })).toBeVisible();
   await shot("ride-pending");
 
   await page.getByRole("button", { name: "₹220 estimated" }).click();
