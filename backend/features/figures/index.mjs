@@ -1,9 +1,11 @@
 import { after, DAY } from "@payana/common/durations.js";
+import { sum } from "d3-array";
 import * as z from "zod";
 import { route } from "../../http/route.mjs";
 import { moment } from "../../http/schemas.mjs";
 import { paise } from "../fares/schemas.mjs";
-import { countBooked, sumCompleted, sumTravel } from "./queries.mjs";
+import { compactTotals, countBooked, listCompletedByGap, sumTravel } from "./queries.mjs";
+import { recordRideTotal, summarizeGaps } from "./totals.mjs";
 
 const count = z.int();
 
@@ -23,16 +25,21 @@ const figures = z.object({
   travel: z.object({ confirmed: count, sales: paise, pending: count, failed: count })
 });
 
-async function todaysFigures({ clock, db, zone }) {
-  const { fromWallClock, isoDate } = zone.time();
-  const from = fromWallClock(isoDate(clock.now()));
-  const day = { from, until: after(from, DAY) };
-  const [booked, { completed, fares, ...estimates }, travel] = await Promise.all([
+const getToday = ({ clock, zone }) => zone.time().isoDate(clock.now());
+
+async function getTodaysFigures(services) {
+  const { db, zone } = services;
+  const date = getToday(services);
+  const from = zone.time().fromWallClock(date);
+  const day = { date, from, until: after(from, DAY) };
+  const [booked, histogram, travel] = await Promise.all([
     countBooked(db, day),
-    sumCompleted(db, day),
+    listCompletedByGap(db, day),
     sumTravel(db, day)
   ]);
-  return { from, rides: { ...booked, completed, fares }, estimates, travel };
+  const completed = sum(histogram, (bucket) => bucket.rideCount);
+  const fares = sum(histogram, (bucket) => bucket.fares);
+  return { from, rides: { ...booked, completed, fares }, estimates: summarizeGaps(histogram), travel };
 }
 
 export const createFeature = (services) => ({
@@ -40,7 +47,11 @@ export const createFeature = (services) => ({
     api.get(
       "/staff/figures",
       route("staff", "Today's figures, by the service's day", { gives: figures }),
-      () => todaysFigures(services)
+      () => getTodaysFigures(services)
     );
+  },
+  listeners: { "ride.changed": (tx, event) => recordRideTotal(services, tx, event) },
+  jobs: {
+    compactRideTotals: { cron: "* * * * *", work: () => compactTotals(services.db, getToday(services)) }
   }
 });

@@ -1,31 +1,32 @@
-import { CLOSE_PERCENT } from "@payana/common/staff.js";
-import { raw, sql } from "../../db/sql.mjs";
+import { columnsAndValues, raw, sql } from "../../db/sql.mjs";
+import { isOpen } from "../rides/queries.mjs";
 
 const during = (column, { from, until }) => sql`${raw(column)} >= ${from} and ${raw(column)} < ${until}`;
 
+export const insertTotal = (tx, total) => tx.row(sql`insert into ride_totals ${columnsAndValues(total)}`);
+
+/** Merges rows with equal keys, and drops those that concern only dates before `oldestDate`. */
+export const compactTotals = (db, oldestDate) =>
+  db.row(sql`
+    with removed as (delete from ride_totals returning *)
+    insert into ride_totals (booked_on, ended_on, status, gap_percent, ride_count, fares)
+    select booked_on, ended_on, status, gap_percent, sum(ride_count), sum(fares)
+    from removed where greatest(booked_on, ended_on) >= ${oldestDate}
+    group by booked_on, ended_on, status, gap_percent`);
+
 export const countBooked = (db, day) =>
   db.row(sql`
-    select count(*) as booked,
-      count(*) filter (where status = 'cancelled') as cancelled,
-      count(*) filter (where status = 'noDriver') as no_driver,
+    select coalesce(sum(ride_count), 0)
+        + (select count(*) filter (where ${during("created_at", day)}) from rides where ${isOpen}) as booked,
+      coalesce(sum(ride_count) filter (where status = 'cancelled'), 0) as cancelled,
+      coalesce(sum(ride_count) filter (where status = 'noDriver'), 0) as no_driver,
       (select count(*) from ride_progress) as under_way
-    from rides where ${during("created_at", day)}`);
+    from ride_totals where booked_on = ${day.date}`);
 
-/** Fares are compared before their discounts, so that neither a promo nor a lowered fare hides a poor estimate. */
-export const sumCompleted = (db, day) =>
-  db.row(sql`
-    select count(*) as completed, coalesce(sum(final_fare), 0) as fares,
-      count(*) filter (where gap < -${CLOSE_PERCENT}::int) as below,
-      count(*) filter (where abs(gap) <= ${CLOSE_PERCENT}::int) as close,
-      count(*) filter (where gap > ${CLOSE_PERCENT}::int) as above,
-      percentile_cont(0.5) within group (order by abs(gap)) as median_gap_percent
-    from (
-      select final_fare, 100::float8 * (final_fare + discount - estimated) / nullif(estimated, 0) as gap
-      from rides, lateral (
-        select estimate_fare
-          - jsonb_path_query_first(estimate, '$.lines[*] ? (@.code == "discount").amount')::int as estimated
-        offset 0) quoted
-      where ${during("ended_at", day)}) ended`);
+export const listCompletedByGap = (db, { date }) =>
+  db.rows(sql`
+    select gap_percent, sum(ride_count) as ride_count, sum(fares) as fares
+    from ride_totals where ended_on = ${date} group by gap_percent`);
 
 export const sumTravel = (db, day) =>
   db.row(sql`

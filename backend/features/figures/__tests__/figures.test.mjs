@@ -1,8 +1,11 @@
+import { median } from "d3-array";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { useBackend } from "../../../../test/support/backend.mjs";
 import { newRider } from "../../../../test/support/riders.mjs";
 import { addPromo, bookRide, kmSouth, mgRoad, takeRide } from "../../../../test/support/rides.mjs";
 import { newStaff } from "../../../../test/support/staff.mjs";
+import { summarizeGaps } from "../totals.mjs";
 
 const backend = useBackend({ frozenAt: "2027-01-11T21:00:00+05:30" });
 
@@ -27,4 +30,26 @@ test("the figures cover the service's day, and no discount hides a poor estimate
     rides: { booked: 0, completed: 0, underWay: 1, fares: 0 },
     estimates: { medianGapPercent: null }
   });
+});
+
+test("compaction leaves the figures unchanged", async () => {
+  const [staff, rider] = [await newStaff(backend, "support"), await newRider(backend)];
+  await takeRide(backend, rider);
+  await takeRide(backend, rider);
+  await rider.post(`/bookings/${(await bookRide(rider)).id}/cancel`);
+  const expected = await staff.get("/staff/figures");
+  await backend.runJob("compactRideTotals");
+  expect(await staff.get("/staff/figures")).toEqual(expected);
+});
+
+test("the histogram's median equals the median of its rides", () => {
+  const bucket = fc.record({ gapPercent: fc.integer({ min: -50, max: 50 }), rideCount: fc.nat(5) });
+  fc.assert(
+    fc.property(fc.array(bucket), (histogram) => {
+      const gaps = histogram.flatMap(({ gapPercent, rideCount }) =>
+        Array(rideCount).fill(Math.abs(gapPercent))
+      );
+      expect(summarizeGaps(histogram).medianGapPercent).toBe(median(gaps) ?? null);
+    })
+  );
 });

@@ -33,6 +33,7 @@ const impersonalTables = {
     "ledger",
     "payout_batches",
     "receipts",
+    "ride_totals",
     "travel_cabs",
     "trip_paces",
     "traffic_hours"
