@@ -40,7 +40,7 @@ test("acceptance 9: on Saturday at 12:00 General chat is disabled and Emergency 
   ]) {
     await button(page, "Emergency").click();
     await backend.advanceTo(moment);
-    await Promise.all([page.waitForResponse("**/support/hours"), page.goBack()]);
+    await Promise.all([page.waitForResponse("**/support/tickets"), page.goBack()]);
     await expect(button(page, "General chat")).toContainText(words);
     await expect(button(page, "General chat")).toBeEnabled({ enabled });
   }

@@ -2,6 +2,7 @@ import { firstName } from "@payana/common/names.js";
 import { referralStatuses } from "@payana/common/referrals.js";
 import * as z from "zod";
 import { moment } from "../../http/schemas.mjs";
+import { bankAccountAnswer, withdrawalSchema } from "../payouts/schemas.mjs";
 
 const referral = z.object({
   id: z.string(),
@@ -17,6 +18,8 @@ export const referralsSchema = z.object({
   code: z.string(),
   link: z.string(),
   balance: z.int(),
+  ...bankAccountAnswer.shape,
+  latestWithdrawal: withdrawalSchema.pick({ amount: true, status: true }).nullable(),
   referrals: z.array(referral),
   next: z.string().nullable()
 });

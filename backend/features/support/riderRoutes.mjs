@@ -7,6 +7,8 @@ import { idParams } from "../../http/schemas.mjs";
 import { found } from "../../refusal.mjs";
 import { writtenIn } from "../chat/thread.mjs";
 import { raiseEmergency } from "../emergencies/raising.mjs";
+import { supportNow } from "../supportHours/hours.mjs";
+import { hoursSchema } from "../supportHours/schemas.mjs";
 import { checkHours, openTicket } from "./opening.mjs";
 import { findTicket, listTicketsOfRider, lockOngoing, lockTicket, updateTicket } from "./queries.mjs";
 import { ticket, ticketBody, ticketSummary } from "./schemas.mjs";
@@ -42,13 +44,13 @@ export function addRiderRoutes(api, services) {
 
   api.get(
     "/support/tickets",
-    route("rider", "A page of the rider's tickets", {
+    route("rider", "A page of the rider's tickets, with the support hours", {
       querystring: z.object({ cursor: cursorInput }),
-      gives: z.object({ tickets: z.array(ticketSummary), next: z.string().nullable() })
+      gives: z.object({ tickets: z.array(ticketSummary), next: z.string().nullable(), hours: hoursSchema })
     }),
     async ({ actor, query }) => {
       const { items, next } = toPage(await listTicketsOfRider(db, actor.id, query), "createdAt");
-      return { tickets: items, next };
+      return { tickets: items, next, hours: await supportNow(services, db) };
     }
   );
 

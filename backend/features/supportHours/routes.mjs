@@ -2,24 +2,16 @@ import { rolesFor } from "@payana/common/staff.js";
 import { holidayForm } from "@payana/common/support.js";
 import * as z from "zod";
 import { route } from "../../http/route.mjs";
-import { moment } from "../../http/schemas.mjs";
 import { tellStaff } from "../../realtime.mjs";
 import { found } from "../../refusal.mjs";
 import { audit } from "../staff/audit.mjs";
 import { comingHolidays, supportNow } from "./hours.mjs";
 import { deleteHoliday, saveHoliday } from "./queries.mjs";
+import { hoursSchema } from "./schemas.mjs";
 
 const roles = rolesFor.support;
 const params = holidayForm.pick({ day: true });
 const holiday = z.object({ day: z.string(), name: z.string() });
-
-const hours = z.object({
-  open: z.boolean(),
-  from: z.string(),
-  until: z.string(),
-  opensAt: moment.nullable().describe("The next opening, while closed"),
-  holiday: z.string().nullable().describe("Today's, if it is one")
-});
 
 export function addHoursRoutes(api, services) {
   const { db } = services;
@@ -32,7 +24,7 @@ export function addHoursRoutes(api, services) {
       return changed;
     });
 
-  api.get("/support/hours", route("public", "Whether general support is open", { gives: hours }), () =>
+  api.get("/support/hours", route("public", "Whether general support is open", { gives: hoursSchema }), () =>
     supportNow(services, db)
   );
 

@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, Card, Divider, ListRow, Row, Text } from "@/components";
 import { colors, gradients, radii, space } from "@/design/tokens";
 import { statusTones } from "./status-badge";
-import { canWithdraw, useBankAccount, useWithdraw, useWithdrawals } from "./use-royalties";
+import { canWithdraw, useWithdraw } from "./use-royalties";
 
 function Progress({ balance }) {
   const { t } = useTranslation("referrals");
@@ -47,29 +47,23 @@ function Progress({ balance }) {
   );
 }
 
-function BankAccountRow() {
+function BankAccountRow({ account }) {
   const { t } = useTranslation("referrals");
-  const { data } = useBankAccount();
-  const account = data?.bankAccount;
   return (
     <ListRow
       icon={Landmark}
       tone={statusTones[account?.status]}
       title={t("bank.title")}
       subtitle={
-        account
-          ? `${t("bank.masked", account)} · ${t(`bank.status.${account.status}`)}`
-          : data && t("bank.add")
+        account ? `${t("bank.masked", account)} · ${t(`bank.status.${account.status}`)}` : t("bank.add")
       }
       onPress={() => router.navigate("/bank-account")}
     />
   );
 }
 
-function WithdrawalsRow() {
+function WithdrawalsRow({ latest }) {
   const { t } = useTranslation("referrals");
-  const [latest] = useWithdrawals().items;
-  if (!latest) return null;
   return (
     <ListRow
       icon={History}
@@ -81,7 +75,7 @@ function WithdrawalsRow() {
   );
 }
 
-export function BalanceCard({ balance }) {
+export function BalanceCard({ summary: { balance, bankAccount, latestWithdrawal } }) {
   const { t } = useTranslation("referrals");
   const withdraw = useWithdraw();
 
@@ -107,8 +101,8 @@ export function BalanceCard({ balance }) {
       </Row>
       <Progress balance={balance} />
       <Divider />
-      <BankAccountRow />
-      <WithdrawalsRow />
+      <BankAccountRow account={bankAccount} />
+      {latestWithdrawal && <WithdrawalsRow latest={latestWithdrawal} />}
     </Card>
   );
 }

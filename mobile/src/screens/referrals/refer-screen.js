@@ -33,7 +33,7 @@ export function ReferScreen() {
         header={
           <View style={styles.header}>
             <CodeCard code={code} />
-            {summary && <BalanceCard balance={summary.balance} />}
+            {summary && <BalanceCard summary={summary} />}
             {referrals.items.length > 0 && <Section title={t("friends.title")} />}
           </View>
         }

@@ -42,6 +42,7 @@ export const useSaveBankAccount = ({ form, onSaved }) =>
   useAction({
     run: ({ numberAgain, ...details }) => referrals.saveBankAccount(details),
     form,
+    refresh: ["referrals"],
     // The form stays under that screen, with all that was typed.
     onError: ({ code }) => code === "phoneNeeded" && router.navigate("/confirm-address?kind=phone"),
     onSuccess(answer) {

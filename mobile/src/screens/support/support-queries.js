@@ -12,6 +12,7 @@ const SLOW_POLL = 30 * SECOND;
 
 export const support = supportApi(http);
 
+const ticketsKey = ["support", "tickets"];
 const ticketKey = (id) => ["support", "ticket", id];
 const ongoingKey = (type) => ["support", "ongoing", type];
 
@@ -19,13 +20,17 @@ export const useSupportHours = () =>
   useQuery({
     queryKey: ["support", "hours"],
     queryFn: support.hours,
+    initialData: () => queryClient.getQueryData(ticketsKey)?.pages[0].hours,
+    initialDataUpdatedAt: () => queryClient.getQueryState(ticketsKey)?.dataUpdatedAt,
+    staleTime: SLOW_POLL,
+    gcTime: 0,
     enabled: useIsFocused(),
     refetchInterval: SLOW_POLL
   });
 
 export const useTickets = () =>
   usePagedQuery({
-    queryKey: ["support", "tickets"],
+    queryKey: ticketsKey,
     field: "tickets",
     fetchPage: support.tickets,
     enabled: useIsFocused(),

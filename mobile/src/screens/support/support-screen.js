@@ -8,12 +8,11 @@ import { space } from "@/design/tokens";
 import { useService } from "@/hooks/use-service";
 import { dial } from "@/services/dial";
 import { useHoursText } from "./hours-text";
-import { useSupportHours, useTickets } from "./support-queries";
+import { useTickets } from "./support-queries";
 import { TicketCard, ticketLooks } from "./ticket-card";
 
-function GeneralChatRow() {
+function GeneralChatRow({ hours }) {
   const { t } = useTranslation("support");
-  const hours = useSupportHours().data;
   return (
     <ListRow
       {...ticketLooks.general}
@@ -29,7 +28,7 @@ function GeneralChatRow() {
   );
 }
 
-function WaysToReachUs() {
+function WaysToReachUs({ hours }) {
   const { t } = useTranslation("support");
   const { supportPhone } = useService();
   return (
@@ -49,7 +48,7 @@ function WaysToReachUs() {
         />
       </Card>
       <Card>
-        <GeneralChatRow />
+        <GeneralChatRow hours={hours} />
         <Divider />
         <ListRow
           icon={Phone}
@@ -73,11 +72,12 @@ function WaysToReachUs() {
 
 export function SupportScreen() {
   const { t } = useTranslation("support");
+  const tickets = useTickets();
   return (
     <Screen title={t("app:tabs.support")} scroll={false}>
       <PagedList
-        query={useTickets()}
-        header={<WaysToReachUs />}
+        query={tickets}
+        header={<WaysToReachUs hours={tickets.data?.pages[0].hours} />}
         renderItem={(ticket) => <TicketCard ticket={ticket} />}
         empty={<Text tone="muted">{t("requests.none")}</Text>}
       />
