@@ -16,6 +16,9 @@ const REACH_SCHEDULED = constant(40_000);
 // An offer starts with the nearest driver and those about as near, and widens by the second.
 const FIRST_CIRCLE = constant(500);
 const WIDENS_EACH_SECOND = constant(100);
+const NEARBY_METRES = constant(1000);
+// By then an offer has widened to REACH_SCHEDULED.
+const MAX_WIDENING_TIME = 7 * MINUTE;
 // As in the driver_positions table.
 const CELLS_PER_DEGREE = constant(50);
 
@@ -48,9 +51,7 @@ const isInReach = sql`
 
 const cell = (degrees) => sql`floor((${degrees}) * ${CELLS_PER_DEGREE})::int`;
 
-/** Whether an eligible driver is within `rivals_within` metres of `pickup_lat`, `pickup_lng`. */
-function hasNearerDriver(now) {
-  const [lat, lng, metres] = [sql`pickup_lat`, sql`pickup_lng`, sql`rivals_within`];
+function hasEligibleDriverWithin({ lat, lng, metres }, now) {
   const latRadius = sql`${metres} / ${DEGREE}`;
   const lngRadius = sql`${metres} / ${getMetresPerLngDegree(lat)}`;
   // The scan stops at the first match, so it starts from the pickup's own row of cells.
@@ -69,27 +70,43 @@ function hasNearerDriver(now) {
       where ${isEligible(now)})`;
 }
 
-const findOfferDistances = (db, driverId, now) =>
+const offerCircle = { lat: sql`pickup_lat`, lng: sql`pickup_lng`, metres: sql`rivals_within` };
+const pickupColumns = sql`${rideLat} as pickup_lat, ${rideLng} as pickup_lng`;
+
+/** A ride is not offered to a driver while another eligible driver is within this distance of its pickup. */
+const getRivalRadius = (now) => sql`
+  ${metresToPickup} - ${FIRST_CIRCLE} - ${WIDENS_EACH_SECOND} * date_part('epoch', ${now} - ride.searching_since)`;
+
+export async function listRideIdsWithNearbyDriver(db, now) {
+  const rides = await db.rows(sql`
+    select id from (
+      select ride.*, ${pickupColumns} from rides ride
+      where status = 'searching' and searching_since > ${before(now, MAX_WIDENING_TIME)} offset 0) ride
+    where ${hasEligibleDriverWithin({ ...offerCircle, metres: NEARBY_METRES }, now)} is true`);
+  return rides.map(({ id }) => id);
+}
+
+const findOfferDistances = (db, { driverId, rideIdsWithNearbyDriver }, now) =>
   db.rows(sql`
     select id, metres_to_pickup from (
-      select ride.*, round(${metresToPickup})::int as metres_to_pickup,
-        ${rideLat} as pickup_lat, ${rideLng} as pickup_lng,
-        ${metresToPickup} - ${FIRST_CIRCLE}
-          - ${WIDENS_EACH_SECOND} * date_part('epoch', ${now} - ride.searching_since) as rivals_within
+      select ride.*, ${pickupColumns}, round(${metresToPickup})::int as metres_to_pickup,
+        ${getRivalRadius(now)} as rivals_within
       from drivers driver
       join driver_positions position on position.driver_id = driver.id
       join rides ride on ride.status = 'searching' and point(${rideLng}, ${rideLat})
         <@ circle(point(position.lng, position.lat), ${REACH_SCHEDULED} / (1 + ${DEGREE} * cosd(position.lat)))
       where driver.id = ${driverId} and ride.search_until > ${toOpaqueTime(now)}
         and ${isOnDuty(now)} and ${isInReach} and ${isEligible(now)}
+        and (${getRivalRadius(now)} < ${NEARBY_METRES}
+          or ride.id <> all((select ${rideIdsWithNearbyDriver}::uuid[])::uuid[]))
       order by ride.scheduled_at nulls first, metres_to_pickup
       offset 0) ride
-    where rivals_within <= 0 or not ${hasNearerDriver(now)}
+    where rivals_within <= 0 or not ${hasEligibleDriverWithin(offerCircle, now)}
     limit ${constant(limits.page)}`);
 
 /** Most calls find no offer, so the wide ride rows are read in a second statement. */
-export async function findOffers(db, driverId, now) {
-  const distances = await findOfferDistances(db, driverId, now);
+export async function findOffers(db, options, now) {
+  const distances = await findOfferDistances(db, options, now);
   if (!distances.length) return [];
   const rides = await findRowPerKey(
     db,

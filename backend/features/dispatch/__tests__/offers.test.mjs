@@ -27,6 +27,16 @@ test("an offer goes to the nearest drivers first, and widens", async () => {
   expect(await offered()).toEqual([1, 1, 1, 0]);
 });
 
+test("a distant driver gets the offer once the nearby one is no longer eligible", async () => {
+  const [nearby, distant] = [await driverAt(0.2), await driverAt(5)];
+  await book();
+  await backend.settle();
+  expect(await distant.offers()).toHaveLength(0);
+  await nearby.update({ suspended: true });
+  await backend.settle();
+  expect(await distant.offers()).toHaveLength(1);
+});
+
 test("only an eligible driver on duty is offered a ride or can accept it", async () => {
   const offDuty = await driverAt(0);
   await backend.advance(3 * MINUTE);
