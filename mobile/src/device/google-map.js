@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import NativeMap, { Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
 import { routeStrokes } from "@/components/map-markers";
@@ -30,6 +30,14 @@ function Pin({ point, heading, picture }) {
     </Marker>
   );
 }
+
+// Memoized, so that a poll does not convert and compare every point of an unchanged route.
+const RouteLines = memo(function RouteLines({ route }) {
+  const coordinates = route.map(coordinateOf);
+  return routeStrokes.map(({ color, width }) => (
+    <Polyline key={width} coordinates={coordinates} strokeColor={color} strokeWidth={width} />
+  ));
+});
 
 export function GoogleMap({ camera, route, renderMarkers, onDragEnd }) {
   const map = useRef(null);
@@ -79,15 +87,7 @@ export function GoogleMap({ camera, route, renderMarkers, onDragEnd }) {
       onRegionChangeComplete={reportDrag}
       style={StyleSheet.absoluteFill}
     >
-      {route &&
-        routeStrokes.map(({ color, width }) => (
-          <Polyline
-            key={width}
-            coordinates={route.map(coordinateOf)}
-            strokeColor={color}
-            strokeWidth={width}
-          />
-        ))}
+      {route && <RouteLines route={route} />}
       {renderMarkers(Pin)}
     </NativeMap>
   );

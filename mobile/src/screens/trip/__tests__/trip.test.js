@@ -66,6 +66,8 @@ test("the poll alone takes a ride from Searching to its rating", async () => {
   expect(screen.UNSAFE_getAllByType(Polyline)).not.toHaveLength(0);
   expect(screen.getByLabelText("Driver's position")).toBeOnTheScreen();
 
+  const getRouteProps = () => screen.UNSAFE_getAllByType(Polyline)[0].props;
+  const routePropsBeforePoll = getRouteProps();
   calls.length = 0;
   ride = {
     ...ride,
@@ -75,6 +77,7 @@ test("the poll alone takes a ride from Searching to its rating", async () => {
   expect(screen.getByText("Ravi is 2 min away")).toBeOnTheScreen();
   expect(screen.getByText(/position is stale. Last seen at 12:00/)).toBeOnTheScreen();
   expect(calls.map(({ name }) => name)).toEqual(["GET /bookings/ride/location"]);
+  expect(getRouteProps()).toBe(routePropsBeforePoll);
 
   change({
     status: "completed",
