@@ -7,7 +7,7 @@ import { takeShots } from "./shots.mjs";
 const networkNoise =
   /^Failed to load resource: (net::|.* status of 4)|^WebSocket (connection to|is already)|^TypeError: Failed to fetch/;
 
-function prepareDevice({ appUrl, apiUrl, state }) {
+export function prepareDevice({ appUrl, apiUrl, state }) {
   if (location.origin !== appUrl) return;
   globalThis.payanaApiUrl = apiUrl;
   if (!localStorage.getItem("payana.session")) {
