@@ -1,6 +1,10 @@
 import { defineConfig } from "@playwright/test";
 import { launchOptions } from "./test/browser/support/chromium.mjs";
 
+const { executablePath, args } = launchOptions();
+// A test's page lives for seconds, so V8's optimizing compilers cost more CPU time than they save.
+const DISABLE_OPTIMIZERS = "--js-flags=--max-optimized-bytecode-size=0 --no-maglev";
+
 export default defineConfig({
   testDir: "test/browser",
   testMatch: "*.spec.mjs",
@@ -12,7 +16,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
-    launchOptions: launchOptions(),
+    launchOptions: { executablePath, args: [...args, DISABLE_OPTIMIZERS] },
     actionTimeout: 15_000,
     viewport: { width: 390, height: 844 },
     locale: "en-IN",
