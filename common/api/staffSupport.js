@@ -36,6 +36,7 @@ export const staffSupportApi = (http) => ({
   reply: (id, text, key) => http.post(`/staff/tickets/${id}/replies`, { text }, withKey(key)),
   close: (id) => http.post(`/staff/tickets/${id}/close`),
 
+  listSuspendedDrivers: (cursor) => http.get("/staff/drivers/suspended", { params: { cursor } }),
   setSuspension: (driverId, suspended) => http.put(`/staff/drivers/${driverId}/suspension`, { suspended }),
 
   /** From today on: `{holidays: [{day: "2027-01-26", name}]}`. */

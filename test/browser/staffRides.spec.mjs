@@ -41,3 +41,23 @@ test("a stuck ride is ended and its fare lowered", async ({ backend, openDesk, r
   await expect(desk.getRow("Total")).toContainText("₹150");
   await desk.checkAccessibility("ride");
 });
+
+test("a driver suspended from a ride is reinstated from the list of suspensions", async ({
+  backend,
+  openDesk,
+  rider
+}) => {
+  const { ride } = await takeRide(backend, rider, { until: "assigned" });
+  const desk = await openDesk(await newStaff(backend, "support"), "/bookings");
+  await desk.clickRowButton(ride.reference);
+  await desk.clickButtons("Suspend driver", "Yes, suspend");
+  await desk.expectText("Driver taken off");
+  await desk.clickButtons("Close");
+
+  await desk.openSection("Suspended drivers");
+  await desk.expectText("Ravi Kumar");
+  await desk.takeScreenshot("suspensions");
+  await desk.clickButtons("Reinstate driver", "Yes, reinstate");
+
+  await desk.expectText("No driver is suspended");
+});

@@ -96,6 +96,7 @@ test("an unanswered ride-watch question is announced on any page", async ({ back
   await desk.checkAccessibility("today");
   await desk.page.getByRole("link", { name: "Respond" }).click();
   await desk.expectText("Trip ended far from its destination");
+  await desk.expectText(/The trip ended at 12\.957\d*,77\.6068/);
   await desk.takeScreenshot("ride-watch");
   await desk.clickButtons("Rider is OK");
   await expect(desk.page).toHaveTitle(/^Emergencies/);

@@ -11,8 +11,10 @@ create table drivers (
   serves text[] not null,
   suspended boolean not null,
   -- Apart from `suspended`, so that the companion apps cannot lift it.
-  suspended_by_staff boolean not null default false
+  staff_suspended_at timestamptz,
+  suspended_by_staff boolean generated always as (staff_suspended_at is not null) stored
 );
+create index on drivers (staff_suspended_at, id) where suspended_by_staff;
 
 create table driver_sessions (
   token_hash text primary key,

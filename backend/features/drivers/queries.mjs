@@ -1,5 +1,6 @@
 import { findRowPerKey } from "../../db/batch.mjs";
 import { assignments, columnsAndValues, sql } from "../../db/sql.mjs";
+import { pageClause } from "../../http/paging.mjs";
 
 export const upsertDriver = (db, id, driver) =>
   db.row(sql`
@@ -11,8 +12,13 @@ export const findDriver = (db, id) => db.row(sql`select * from drivers where id 
 /** Makes one driver's actions take turns. Lock the driver before any ride. */
 export const lockDriver = (tx, id) => tx.row(sql`select * from drivers where id = ${id} for no key update`);
 
-export const markSuspendedByStaff = (db, id, suspended) =>
-  db.row(sql`update drivers set suspended_by_staff = ${suspended} where id = ${id} returning *`);
+/** A null `suspendedAt` reinstates the driver. */
+export const updateStaffSuspension = (db, id, suspendedAt) =>
+  db.row(sql`update drivers set staff_suspended_at = ${suspendedAt} where id = ${id} returning *`);
+
+export const listSuspendedDrivers = (db, cursor) =>
+  db.rows(sql`
+    select * from drivers where suspended_by_staff ${pageClause("staff_suspended_at", "id", { cursor })}`);
 
 export const insertDriverSession = (db, session) =>
   db.row(sql`insert into driver_sessions ${columnsAndValues(session)}`);

@@ -1,7 +1,7 @@
 import { after, DAY, MINUTE } from "@payana/common/durations.js";
 import { found, Refusal } from "../../refusal.mjs";
 import { hashToken, randomToken } from "../../secrets.mjs";
-import { findDriver, insertDriverSession, markSuspendedByStaff, upsertDriver } from "./queries.mjs";
+import { findDriver, insertDriverSession, updateStaffSuspension, upsertDriver } from "./queries.mjs";
 
 const HIRE_EXPERIENCE_YEARS = 3;
 const TOKEN_LIFETIME = 90 * DAY;
@@ -20,8 +20,9 @@ export function registerDriver({ clock, db, events }, id, { transmissions, exper
 }
 
 /** A suspended driver loses every ride not yet started, and can still report and end one that is. */
-export async function setStaffSuspension({ events }, tx, id, suspended) {
-  await events.emit(tx, "driver.changed", { driver: found(await markSuspendedByStaff(tx, id, suspended)) });
+export async function setStaffSuspension({ clock, events }, tx, id, suspended) {
+  const driver = found(await updateStaffSuspension(tx, id, suspended ? clock.now() : null));
+  await events.emit(tx, "driver.changed", { driver });
 }
 
 export async function issueDriverToken({ clock, db }, driverId) {

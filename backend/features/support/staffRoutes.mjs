@@ -2,22 +2,24 @@ import { rolesFor } from "@payana/common/staff.js";
 import { ticketTextForm } from "@payana/common/support.js";
 import * as z from "zod";
 import { createOnce } from "../../http/idempotency.mjs";
-import { toPage } from "../../http/paging.mjs";
+import { cursorInput, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
-import { idParams } from "../../http/schemas.mjs";
+import { idParams, moment } from "../../http/schemas.mjs";
 import { tellStaff } from "../../realtime.mjs";
 import { found } from "../../refusal.mjs";
 import { writtenIn } from "../chat/thread.mjs";
+import { listSuspendedDrivers } from "../drivers/queries.mjs";
 import { setStaffSuspension } from "../drivers/registry.mjs";
 import { audit } from "../staff/audit.mjs";
 import { countWaiting, findTicket, listTickets, lockTicket } from "./queries.mjs";
-import { queueQuery, rider, staffTicket, ticketSummary } from "./schemas.mjs";
+import { queueQuery, rider, scene, staffTicket, ticketSummary } from "./schemas.mjs";
 import { addReply, closeTicket } from "./tickets.mjs";
 import { staffTicketView } from "./views.mjs";
 
 const roles = rolesFor.support;
 const oneTicket = { roles, params: idParams, gives: staffTicket };
 const suspension = z.object({ suspended: z.boolean() });
+const suspendedDriver = scene.shape.driver.unwrap().extend({ staffSuspendedAt: moment });
 
 export function addStaffRoutes(api, services) {
   const { db } = services;
@@ -76,6 +78,19 @@ export function addStaffRoutes(api, services) {
         await audit(services, tx, actor, "closeTicket", ticket.id);
       });
       return view(params);
+    }
+  );
+
+  api.get(
+    "/staff/drivers/suspended",
+    route("staff", "Drivers suspended by staff, most recent first", {
+      roles,
+      querystring: z.object({ cursor: cursorInput }),
+      gives: z.object({ drivers: z.array(suspendedDriver), next: z.string().nullable() })
+    }),
+    async ({ query }) => {
+      const { items, next } = toPage(await listSuspendedDrivers(db, query.cursor), "staffSuspendedAt");
+      return { drivers: items, next };
     }
   );
 

@@ -48,10 +48,18 @@ export function RiderSection({ rider }) {
   );
 }
 
+export const SuspensionAction = ({ driver: { id, name, suspendedByStaff } }) => (
+  <ConfirmedAction
+    i18nKey={suspendedByStaff ? "desk:reinstate" : "desk:suspend"}
+    values={{ name }}
+    onExecute={() => support.setSuspension(id, !suspendedByStaff)}
+  />
+);
+
 export function DriverSection({ driver }) {
   const { t } = useTranslation("desk");
   const clock = useServiceTime();
-  const { id, name, phone, vehicle, faceVerifiedAt, suspendedByStaff: suspended } = driver;
+  const { phone, vehicle, faceVerifiedAt, suspendedByStaff: suspended } = driver;
   return (
     <DrawerSection
       title={t("column.driver")}
@@ -66,11 +74,7 @@ export function DriverSection({ driver }) {
       </DriverCard>
       <ButtonRow>
         <CallButton phone={phone} />
-        <ConfirmedAction
-          i18nKey={suspended ? "desk:reinstate" : "desk:suspend"}
-          values={{ name }}
-          onExecute={() => support.setSuspension(id, !suspended)}
-        />
+        <SuspensionAction driver={driver} />
       </ButtonRow>
     </DrawerSection>
   );

@@ -13,6 +13,7 @@ import {
   Siren,
   Tag,
   Users,
+  UserX,
   Wallet
 } from "lucide-react";
 import { BookingsPage } from "../bookings/BookingsPage.jsx";
@@ -27,6 +28,7 @@ import { AuditPage } from "../service/AuditPage.jsx";
 import { HolidaysPage } from "../service/HolidaysPage.jsx";
 import { MembersPage } from "../service/MembersPage.jsx";
 import { TodayPage } from "../service/TodayPage.jsx";
+import { SuspendedDriversPage } from "../tickets/SuspendedDriversPage.jsx";
 import { TicketsPage } from "../tickets/TicketsPage.jsx";
 
 const { support, finance, admin } = rolesFor;
@@ -34,6 +36,7 @@ const { support, finance, admin } = rolesFor;
 const sections = [
   { group: "help", name: "emergencies", icon: Siren, roles: support, page: EmergenciesPage, tone: "danger" },
   { group: "help", name: "tickets", icon: MessagesSquare, roles: support, page: TicketsPage },
+  { group: "help", name: "suspensions", icon: UserX, roles: support, page: SuspendedDriversPage },
   { group: "trips", name: "bookings", icon: Search, roles: support, page: BookingsPage },
   { group: "trips", name: "unassigned", icon: CalendarClock, roles: support, page: UnassignedPage },
   { group: "trips", name: "stuck", icon: ClockAlert, roles: support, page: StuckPage, tone: "warning" },
