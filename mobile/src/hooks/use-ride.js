@@ -37,8 +37,13 @@ const liveQuery = ({ id, live }) => ({
   meta: { keep: true }
 });
 
-export const useRide = (id) =>
-  useQuery({ queryKey: rideKey(id), queryFn: () => rides.find(id).then(keepLive), meta: { keep: true } });
+export const useRide = (id, options) =>
+  useQuery({
+    queryKey: rideKey(id),
+    queryFn: () => rides.find(id).then(keepLive),
+    meta: { keep: true },
+    ...options
+  });
 
 /** A ride as the device last saw it, if it has. */
 export const keptRide = (id) => queryClient.getQueryData(rideKey(id));

@@ -75,4 +75,4 @@ function Chat({ ride }) {
   );
 }
 
-export const ChatScreen = () => <RideFromRoute screen={Chat} />;
+export const ChatScreen = () => <RideFromRoute screen={Chat} refetchOnMount={false} />;

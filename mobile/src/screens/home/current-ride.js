@@ -22,6 +22,7 @@ export function useCurrentRide() {
   const isFocused = useIsFocused();
   const { data } = useQuery({
     ...currentRideQuery,
+    refetchOnMount: false,
     refetchInterval: ({ state }) => (isFocused && state.data?.booking ? limits.pollSeconds * SECOND : false)
   });
   return data?.booking;

@@ -22,7 +22,7 @@ function Setting({ name, settings }) {
 
 export function HomeSafeScreen() {
   const { t } = useTranslation("safety");
-  const names = useContacts()
+  const names = useContacts({ refetchOnMount: false })
     .data?.map(({ name }) => name)
     .join(", ");
   return (

@@ -24,7 +24,10 @@ const openPart = (ride, part) => () => router.push(`/ride/${ride.id}/${part}`);
 /** The poll's flags. They also bring a question or a check-in to light when there is no socket. */
 function useFlags(ride) {
   const flags = useLive(ride, (live) => live.flags);
-  useEffect(() => void refreshTopic("safety"), [flags.question, flags.checkIn, ride.status]);
+  useEffect(() => {
+    // Questions and check-ins exist only once a trip has started.
+    if (ride.startedAt) refreshTopic("safety");
+  }, [flags.question, flags.checkIn, ride.status, ride.startedAt]);
   return flags;
 }
 
@@ -44,7 +47,8 @@ export function SosButton({ ride }) {
 function CheckInSwitch({ ride }) {
   const { t } = useTranslation("safety");
   const time = useServiceTime();
-  const awaited = useHomeSafe().data?.checkIns.find(({ bookingId }) => bookingId === ride.id);
+  const { data } = useHomeSafe({ refetchOnMount: false });
+  const awaited = data?.checkIns.find(({ bookingId }) => bookingId === ride.id);
   const turnOff = useHomeSafeAction("checkIn");
   const turnOn = useHomeSafeAction("expectCheckIn", {
     onError: ({ code }) => code === "noContacts" && router.push("/trusted-contacts")
