@@ -9,6 +9,8 @@ export default defineConfig({
   testDir: "test/browser",
   testMatch: "*.spec.mjs",
   globalSetup: "./test/browser/support/build.mjs",
+  // The code is plain JavaScript, so Playwright need not transpile it.
+  build: { external: ["**/*"] },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

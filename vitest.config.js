@@ -6,6 +6,8 @@ export default defineConfig({
     setupFiles: ["test/support/seedProperties.mjs"],
     // Each file has its own database and no module is mocked, so files can share loaded code.
     isolate: false,
+    // Node loads product code itself, which is faster than through Vite.
+    server: { deps: { external: [/\/(backend|common)\/(?!.*__tests__).*\.m?js$/] } },
     maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 120_000
