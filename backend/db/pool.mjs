@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import pg from "pg";
 import { DatabaseUnavailable, rethrow } from "./unavailable.mjs";
 
@@ -9,21 +10,26 @@ types.setTypeParser(DATE, String);
 
 const camelCase = (column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
-// Naming a statement lets PostgreSQL plan it once for each connection.
-const statements = new Map();
+const keysByColumn = new LRUCache({ max: 1000, memoMethod: camelCase });
 
-function statementFor(text) {
-  if (!statements.has(text)) statements.set(text, { name: `s${statements.size}` });
-  return statements.get(text);
+// Naming a statement lets PostgreSQL plan it once for each connection.
+let statementCount = 0;
+const statementNames = new LRUCache({ max: 10_000, memoMethod: () => `s${statementCount++}` });
+
+/** A migration that adds a column invalidates each prepared `select *`. The client's retry prepares it again. */
+function rethrowQueryError(error) {
+  if (error.routine !== "RevalidateCachedQuery") rethrow(error);
+  statementNames.clear();
+  throw new DatabaseUnavailable(error);
 }
 
 function queriesOn(connection, timeoutMs) {
   async function rows({ text, values }) {
-    const statement = statementFor(text);
+    const name = statementNames.memo(text);
     const result = await connection
-      .query({ name: statement.name, text, values, types, rowMode: "array", query_timeout: timeoutMs })
-      .catch(rethrow);
-    const keys = (statement.keys ??= result.fields.map((field) => camelCase(field.name)));
+      .query({ name, text, values, types, rowMode: "array", query_timeout: timeoutMs })
+      .catch(rethrowQueryError);
+    const keys = result.fields.map((field) => keysByColumn.memo(field.name));
     return result.rows.map((cells) => {
       const row = {};
       keys.forEach((key, index) => (row[key] = cells[index]));
