@@ -25,6 +25,8 @@ export async function startRealtime(httpServer, { config, authenticators, log })
     serveClient: false,
     maxHttpBufferSize: 1000
   });
+  // Releases each socket's HTTP request, as Socket.IO's guide on memory usage advises.
+  io.engine.on("connection", (connection) => (connection.request = null));
 
   async function admit(socket) {
     const { role = "rider", token } = socket.handshake.auth;

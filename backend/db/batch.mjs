@@ -1,35 +1,42 @@
 import DataLoader from "dataloader";
 import { sql } from "./sql.mjs";
 
+const TARGET_BATCH_SIZE = 8;
 const MAX_BATCH_SIZE = 100;
-// Bounds the wait for the previous batch, so that one stalled connection does not block later requests.
-const MAX_WAIT_MS = 20;
-
-// p-timeout captures a stack trace per call, which is too costly on this path.
-function waitUntilSettled(promise, timeoutMs) {
-  let timer;
-  return new Promise((resolve) => {
-    timer = setTimeout(resolve, timeoutMs);
-    promise.then(resolve, resolve);
-  }).then(() => clearTimeout(timer));
-}
+const DEBOUNCE_MS = 8;
+const CONCURRENCY_WINDOW_MS = 200;
 
 /**
  * Merges concurrent calls into one statement, because a round trip costs more than an indexed row.
- * `executeBatch(inputs)` resolves to one result per input. Calls accumulate while the previous batch runs.
- * Nothing is cached, and a statement always starts after the calls that it serves.
+ * `executeBatch(inputs)` resolves to one result per input. If calls have recently overlapped, a batch waits
+ * for TARGET_BATCH_SIZE calls or a gap of DEBOUNCE_MS. Nothing is cached, and a statement always starts
+ * after the calls that it serves.
  */
 export function createBatcher(executeBatch) {
-  let previousBatch = Promise.resolve();
-  const loader = new DataLoader((inputs) => (previousBatch = executeBatch(inputs)), {
+  const dispatchers = [];
+  const loader = new DataLoader(executeBatch, {
     cache: false,
     maxBatchSize: MAX_BATCH_SIZE,
-    async batchScheduleFn(dispatch) {
-      await waitUntilSettled(previousBatch, MAX_WAIT_MS);
-      setImmediate(dispatch);
-    }
+    batchScheduleFn: (dispatch) => dispatchers.push(dispatch)
   });
-  return (input) => loader.load(input);
+  let queuedCount = 0;
+  let unsettledCount = 0;
+  let lastOverlapAt = -Infinity;
+  let timer;
+
+  function flushQueue() {
+    queuedCount = 0;
+    for (const dispatch of dispatchers.splice(0)) dispatch();
+  }
+
+  return function enqueueCall(input) {
+    if (++unsettledCount > 1) lastOverlapAt = performance.now();
+    const isConcurrent = performance.now() - lastOverlapAt < CONCURRENCY_WINDOW_MS;
+    clearTimeout(timer);
+    if (++queuedCount < TARGET_BATCH_SIZE && isConcurrent) timer = setTimeout(flushQueue, DEBOUNCE_MS);
+    else setImmediate(flushQueue);
+    return loader.load(input).finally(() => unsettledCount--);
+  };
 }
 
 /** Returns the first row of `query`, or null, for each of `keys`. `query` reads the text column `batch.key`. */

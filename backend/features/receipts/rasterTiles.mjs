@@ -10,7 +10,7 @@ import sharp from "sharp";
 import { readTile } from "../maps/tiles.mjs";
 
 const ROAD_WIDTHS = { street: 0.7, road: 1.3, highway: 2.3 };
-const MAX_CACHE_BYTES = 32_000_000;
+const MAX_CACHE_BYTES = 16_000_000;
 const ZLIB_OPTIONS = { chunkSize: 2 ** 18 };
 
 const gzip = promisify(zlib.gzip);
