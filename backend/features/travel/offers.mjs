@@ -27,10 +27,13 @@ export async function searchOffers(services, search) {
 
   function withQuotes(result, partner) {
     const resultId = resultIdOf(mode, result);
-    const offer = { mode, party, rooms, resultId, partnerId: partner.id };
     const quoteFor = (option) =>
       secrets.sign(QUOTE, {
-        ...offer,
+        mode,
+        party,
+        rooms,
+        resultId,
+        partnerId: partner.id,
         optionId: option.id,
         price: option.price,
         leniency: leniencyOf(option)

@@ -52,7 +52,7 @@ export async function addSearchRoutes(api, services) {
         rateLimit
       }),
       // Hundreds of results are close to a megabyte, and the rider may have one bar of signal.
-      compress: { encodings: ["gzip"] }
+      compress: { encodings: ["gzip"], zlibOptions: { level: 3, chunkSize: 2 ** 17 } }
     },
     ({ body }) => gate(() => searchOffers(services, body))
   );
