@@ -6,18 +6,26 @@ import { askEveryPartner, askPartner } from "./partners.mjs";
 import { answersSearch, cheapestOfEach, identityOf, leniencyOf } from "./results.mjs";
 
 const QUOTE = "travelQuote";
+// A quote holds these values without their names, because a search returns up to thousands of quotes.
+const QUOTE_FIELDS = ["mode", "party", "rooms", "resultId", "partnerId", "optionId", "price", "leniency"];
 
 const resultIdOf = (mode, result) => hashToken(identityOf(mode, result)).slice(0, 16);
 
+const signQuote = ({ secrets }, offer) =>
+  secrets.sign(
+    QUOTE,
+    QUOTE_FIELDS.map((field) => offer[field])
+  );
+
 /** A quote carries what the rider was shown, so a search stores nothing and any process can book it. */
 export function readQuote({ secrets }, quote) {
-  const offer = secrets.readSigned(QUOTE, quote);
-  if (!offer) throw new Refusal(409, "travel:offerGone");
-  return offer;
+  const values = secrets.readSigned(QUOTE, quote);
+  if (!values) throw new Refusal(409, "travel:offerGone");
+  return Object.fromEntries(QUOTE_FIELDS.map((field, index) => [field, values[index] ?? undefined]));
 }
 
 export async function searchOffers(services, search) {
-  const { clock, secrets, zone } = services;
+  const { clock, zone } = services;
   const { mode, rooms } = search;
   const calendar = { now: clock.now(), dateOf: zone.time().isoDate };
   const [dateField, party] = mode === "hotel" ? ["checkIn", search.guests] : ["date", search.passengers];
@@ -28,7 +36,7 @@ export async function searchOffers(services, search) {
   function withQuotes(result, partner) {
     const resultId = resultIdOf(mode, result);
     const quoteFor = (option) =>
-      secrets.sign(QUOTE, {
+      signQuote(services, {
         mode,
         party,
         rooms,
@@ -38,8 +46,10 @@ export async function searchOffers(services, search) {
         price: option.price,
         leniency: leniencyOf(option)
       });
-    const options = result.options.map((option) => ({ ...option, quote: quoteFor(option) }));
-    return { ...result, id: resultId, partnerName: partner.name, options };
+    const options = result.options
+      .toSorted((a, b) => a.price - b.price)
+      .map((option) => ({ quote: quoteFor(option), ...option }));
+    return { id: resultId, partnerName: partner.name, ...result, options };
   }
 
   // Each answer is worked on as it comes, while the slower partners are still thinking.
@@ -66,7 +76,7 @@ export async function checkOffer(services, offer) {
 
   const { price } = option;
   if (price > offer.price) {
-    const quote = services.secrets.sign(QUOTE, { ...offer, price });
+    const quote = signQuote(services, { ...offer, price });
     throw new Refusal(409, "travel:priceRose", {
       price,
       quote,

@@ -21,11 +21,9 @@ export function answersSearch(result, search, { now, dateOf }) {
     : from.code === search.from && to.code === search.to && startAt > now && dateOf(startAt) === search.date;
 }
 
-/** Cheapest first, and each journey or stay once, from the partner that sells it for least. */
+/** Sorts `results` by price and keeps the cheapest of each id. Their options must be sorted by price. */
 export function cheapestOfEach(results) {
-  const byPrice = results
-    .map((result) => ({ ...result, options: result.options.toSorted((a, b) => a.price - b.price) }))
-    .sort((a, b) => a.options[0].price - b.options[0].price);
+  const byPrice = results.toSorted((a, b) => a.options[0].price - b.options[0].price);
   const kept = new Map();
   for (const result of byPrice) if (!kept.has(result.id)) kept.set(result.id, result);
   return [...kept.values()];
