@@ -10,6 +10,8 @@ export const cursorInput = z
   .pipe(z.tuple([momentInput, z.guid()]))
   .optional();
 
+export const pageQuery = z.object({ cursor: cursorInput });
+
 /** Ends a `where` clause with one page by time and id, plus a row that shows whether more follow. */
 export function pageClause(timeColumn, idColumn, { cursor, ascending = false }) {
   const [time, id] = [raw(timeColumn), raw(idColumn)];

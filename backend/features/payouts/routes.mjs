@@ -1,13 +1,12 @@
 import { bankAccountInput } from "@payana/common/referrals.js";
 import { createOnce } from "../../http/idempotency.mjs";
-import { toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { findBankAccountOf } from "./bankAccountQueries.mjs";
 import { saveBankAccount } from "./bankAccounts.mjs";
 import {
   bankAccountAnswer,
   bankAccountView,
-  pageQuery,
   withdrawalSchema,
   withdrawalsPage,
   withdrawalsView,

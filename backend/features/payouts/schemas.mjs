@@ -1,11 +1,9 @@
 import { bankAccountStatuses, withdrawalStatuses } from "@payana/common/referrals.js";
 import * as z from "zod";
-import { cursorInput } from "../../http/paging.mjs";
 import { moment } from "../../http/schemas.mjs";
 
 const SHOWN_DIGITS = 4;
 
-export const pageQuery = z.object({ cursor: cursorInput });
 const page = (shape) => z.object({ ...shape, next: z.string().nullable() });
 
 const bankAccount = z.object({

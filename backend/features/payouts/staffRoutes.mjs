@@ -2,7 +2,7 @@ import { paymentInput, rejectionInput, verificationInput } from "@payana/common/
 import { auditSubjectTypes, rolesFor } from "@payana/common/staff.js";
 import * as z from "zod";
 import { createOnce } from "../../http/idempotency.mjs";
-import { toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams } from "../../http/schemas.mjs";
 import { audit } from "../staff/audit.mjs";
@@ -13,7 +13,6 @@ import {
   bankAccountView,
   batchesPage,
   batchSchema,
-  pageQuery,
   uncheckedAccountsPage,
   withdrawalSchema,
   withdrawalsPage,

@@ -3,7 +3,7 @@ import { bookingTypes } from "@payana/common/rides.js";
 import { rolesFor } from "@payana/common/staff.js";
 import * as z from "zod";
 import { createOnce } from "../../http/idempotency.mjs";
-import { cursorInput, toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams, moment, momentInput } from "../../http/schemas.mjs";
 import { promoRefusal } from "../fares/promos.mjs";
@@ -61,7 +61,7 @@ export function addPriceRoutes(api, services) {
     "/staff/promos",
     route("staff", "Promos, newest first", {
       roles,
-      querystring: z.object({ cursor: cursorInput }),
+      querystring: pageQuery,
       gives: z.object({ promos: z.array(promo), next: z.string().nullable() })
     }),
     async ({ query }) => {

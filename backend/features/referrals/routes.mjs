@@ -1,6 +1,5 @@
 import { pages } from "@payana/common/pages.js";
-import * as z from "zod";
-import { cursorInput, toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { findUser } from "../accounts/queries.mjs";
 import { findBankAccountOf } from "../payouts/bankAccountQueries.mjs";
@@ -17,7 +16,7 @@ export function addReferralRoutes(api, services) {
   api.get(
     "/referrals",
     route("rider", "The rider's code, royalty balance and referrals", {
-      querystring: z.object({ cursor: cursorInput }),
+      querystring: pageQuery,
       gives: referralsSchema
     }),
     async ({ actor, query }) => {

@@ -1,21 +1,12 @@
 import { asSent, loweredFareInput } from "@payana/common/priceInputs.js";
 import { rolesFor } from "@payana/common/staff.js";
-import { toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams } from "../../http/schemas.mjs";
 import { findCandidates } from "../dispatch/queries.mjs";
 import { assign, cancel, end, lower, replaceDriver } from "./actions.mjs";
 import { listStuckRides, listUnassignedRides } from "./queries.mjs";
-import {
-  bookingPage,
-  candidates,
-  deskRide,
-  driverBody,
-  endBody,
-  pageQuery,
-  ridePage,
-  searchBody
-} from "./schemas.mjs";
+import { bookingPage, candidates, deskRide, driverBody, endBody, ridePage, searchBody } from "./schemas.mjs";
 import { searchBookings } from "./search.mjs";
 import { deskRideView } from "./view.mjs";
 

@@ -1,7 +1,7 @@
 import { labelInput, optionalInput } from "@payana/common/inputs.js";
 import { stuckAfterMinutes } from "@payana/common/staff.js";
 import * as z from "zod";
-import { cursorInput } from "../../http/paging.mjs";
+import { pageQuery } from "../../http/paging.mjs";
 import { idParams, moment, momentInput, place } from "../../http/schemas.mjs";
 import { booking, exportedRide, rideSummary } from "../rides/schemas.mjs";
 import { rider, scene } from "../support/schemas.mjs";
@@ -11,7 +11,6 @@ import { staffOrderSchema } from "../travel/schemas.mjs";
 /** The ride's transitions that staff may make. */
 export const staffActions = ["accept", "complete", "release", "lowerFare", "cancel"];
 
-export const pageQuery = z.object({ cursor: cursorInput });
 export const searchBody = pageQuery.extend({
   text: optionalInput(labelInput).describe("A phone, email or reference. Without it, the newest rides")
 });

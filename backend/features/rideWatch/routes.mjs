@@ -3,7 +3,7 @@ import { limits } from "@payana/common/limits.js";
 import { rolesFor } from "@payana/common/staff.js";
 import { watchReasons } from "@payana/common/support.js";
 import * as z from "zod";
-import { cursorInput, toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams, moment } from "../../http/schemas.mjs";
 import { found } from "../../refusal.mjs";
@@ -52,7 +52,7 @@ export function addRideWatchRoutes(api, services) {
     "/staff/ride-watch",
     route("staff", "A page of questions that riders have left unanswered, oldest first", {
       roles,
-      querystring: z.object({ cursor: cursorInput }),
+      querystring: pageQuery,
       gives: z.object({ questions: z.array(question.extend(scene.shape)), next: z.string().nullable() })
     }),
     async ({ query }) => {

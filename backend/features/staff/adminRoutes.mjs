@@ -1,6 +1,6 @@
 import { rolesFor } from "@payana/common/staff.js";
 import * as z from "zod";
-import { cursorInput, toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams, moment } from "../../http/schemas.mjs";
 import { addSubjectLabels } from "./audit.mjs";
@@ -27,7 +27,7 @@ export function addAdminRoutes(api, services) {
     "/staff/audit",
     route("staff", "The audit log, newest first", {
       roles,
-      querystring: z.object({ cursor: cursorInput }),
+      querystring: pageQuery,
       gives: z.object({ entries: z.array(entry), next: z.string().nullable() })
     }),
     async ({ query }) => {

@@ -1,7 +1,7 @@
 import { ticketTextForm } from "@payana/common/support.js";
 import * as z from "zod";
 import { createOnce } from "../../http/idempotency.mjs";
-import { cursorInput, toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams } from "../../http/schemas.mjs";
 import { found } from "../../refusal.mjs";
@@ -45,7 +45,7 @@ export function addRiderRoutes(api, services) {
   api.get(
     "/support/tickets",
     route("rider", "A page of the rider's tickets, with the support hours", {
-      querystring: z.object({ cursor: cursorInput }),
+      querystring: pageQuery,
       gives: z.object({ tickets: z.array(ticketSummary), next: z.string().nullable(), hours: hoursSchema })
     }),
     async ({ actor, query }) => {

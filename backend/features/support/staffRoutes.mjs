@@ -2,7 +2,7 @@ import { rolesFor } from "@payana/common/staff.js";
 import { ticketTextForm } from "@payana/common/support.js";
 import * as z from "zod";
 import { createOnce } from "../../http/idempotency.mjs";
-import { cursorInput, toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams, moment } from "../../http/schemas.mjs";
 import { tellStaff } from "../../realtime.mjs";
@@ -85,7 +85,7 @@ export function addStaffRoutes(api, services) {
     "/staff/drivers/suspended",
     route("staff", "Drivers suspended by staff, most recent first", {
       roles,
-      querystring: z.object({ cursor: cursorInput }),
+      querystring: pageQuery,
       gives: z.object({ drivers: z.array(suspendedDriver), next: z.string().nullable() })
     }),
     async ({ query }) => {

@@ -2,7 +2,7 @@ import { before, MINUTE } from "@payana/common/durations.js";
 import { rolesFor } from "@payana/common/staff.js";
 import { travelTitle } from "@payana/common/travel.js";
 import * as z from "zod";
-import { cursorInput, toPage } from "../../http/paging.mjs";
+import { pageQuery, toPage } from "../../http/paging.mjs";
 import { route } from "../../http/route.mjs";
 import { idParams } from "../../http/schemas.mjs";
 import { found, Refusal } from "../../refusal.mjs";
@@ -28,7 +28,7 @@ export function addStaffRoutes(api, services) {
     "/staff/travel/orders",
     route("staff", "Travel orders that wait for a partner", {
       roles: rolesFor.support,
-      querystring: z.object({ cursor: cursorInput }),
+      querystring: pageQuery,
       gives: z.object({ orders: z.array(staffOrderSchema), next: z.string().nullable() })
     }),
     async ({ query }) => {
